@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { createStylesHook } from '../theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const TOOLBAR_CLEARANCE = 116;
+
+// The library keeps a hidden toast mounted, where a screen reader could still reach its action.
+const TOAST_CONFIG = {
+  message: ({ isVisible, text1, props, hide }) =>
+    isVisible && <MessageToast message={text1} action={props.action} onHide={hide} />,
+};
+
+/** Draws the toasts of `showToast`. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + TOOLBAR_CLEARANCE}
+    />
+  );
+}
+
+function MessageToast({ message, action, onHide }) {
+  const styles = useStyles();
+  useAnnouncement(message);
+
+  function runAction() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <View style={styles.toast}>
+      <AppText color="background" numberOfLines={4} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <AppText variant="bodyStrong" color="background">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  toast: {
+    width: '90%',
+    maxWidth: 440,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  },
+  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 12, fontSize: 15 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 16 },
+}));
