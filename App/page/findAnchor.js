@@ -1,11 +1,4 @@
-function decodeFragment(fragment) {
-  try {
-    return decodeURIComponent(fragment);
-  } catch {
-    // A stray '%' is part of the name.
-    return fragment;
-  }
-}
+import { decodeUrlPart } from './decodeUrlPart';
 
 /**
  * @param {import('./pageModel').Page} page
@@ -13,6 +6,6 @@ function decodeFragment(fragment) {
  * @returns {import('./pageModel').Anchor | undefined}
  */
 export function findAnchor(page, fragment) {
-  const decodedFragment = decodeFragment(fragment);
+  const decodedFragment = decodeUrlPart(fragment);
   return page.anchors.find(({ name }) => name === fragment || name === decodedFragment);
 }

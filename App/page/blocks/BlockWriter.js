@@ -1,0 +1,144 @@
+import { MAX_BLOCK_LENGTH, MAX_CODE_LINE_COUNT, MAX_INDENT_DEPTH, MAX_QUOTE_DEPTH } from '../pageModel';
+import { InlineBuffer, NO_RUNS } from './InlineBuffer';
+import { splitCode, splitProse } from './splitContent';
+import { detectDirection, getLongestLineWidth } from './textMetrics';
+import { Gap } from './wordBoundaries';
+
+const NO_CONTENT = { text: '', runs: NO_RUNS };
+// Punctuation between items that a style sheet would set in one row, invisible characters and icon fonts.
+const DECORATION_ONLY = /^[\s|/\\·•›»«‹<>×,.:;()[\]\-–—→←\u00ad\u200b-\u200f\u2060\ue000-\uf8ff]+$/;
+
+/**
+ * @typedef {object} Section The blocks that one element produced.
+ * @property {import('../tree/element').Element} element
+ * @property {number} start
+ * @property {number} end
+ * @property {Section[]} children
+ */
+
+/** Collects a page's blocks, anchors and sections while the renderers walk the tree. */
+export class BlockWriter {
+  constructor() {
+    this.blocks = [];
+    this.anchors = [];
+    /** @type {Section[]} The finished children of the element that is being rendered. */
+    this.sections = [];
+    /** @type {{ kind: 'hidden' | 'details', start: number, end: number }[]} Innermost first. */
+    this.closedRanges = [];
+    this.inline = new InlineBuffer();
+    /** Media met inside a paragraph or a table, which follow it so that they don't cut it in two. */
+    this.pendingMedia = [];
+    this.pendingAnchors = [];
+    this.mediaSources = new Set();
+    this.nextGroupId = 0;
+    /** Equals `inline.writeCount` right after an empty line element of a listing. */
+    this.blankLineWriteCount = -1;
+
+    // The state that enclosing elements set.
+    this.textType = 'paragraph';
+    this.headingLevel = 0;
+    this.indentDepth = 0;
+    this.quoteDepth = 0;
+    this.marker = null;
+    this.direction = 'auto';
+    this.language = null;
+    this.list = null;
+    this.form = null;
+    /** In a table cell, a summary or a listing, block elements break lines and start no block. */
+    this.isSingleBlock = false;
+  }
+
+  addBlock(type, { text, runs } = NO_CONTENT) {
+    const { indentDepth, quoteDepth, direction } = this;
+    const block = {
+      type,
+      text,
+      runs,
+      indentDepth: indentDepth < MAX_INDENT_DEPTH ? indentDepth : MAX_INDENT_DEPTH,
+      marker: this.marker,
+      quoteDepth: quoteDepth < MAX_QUOTE_DEPTH ? quoteDepth : MAX_QUOTE_DEPTH,
+      direction: direction === 'auto' ? detectDirection(text) : direction,
+      language: this.language,
+    };
+    this.marker = null;
+    this.blocks.push(block);
+    return block;
+  }
+
+  /** Records an anchor at the block that the next content goes into. */
+  addAnchor(name) {
+    const anchor = { name, start: this.blocks.length, end: this.blocks.length + 1 };
+    this.anchors.push(anchor);
+    const offset = this.inline.text.length;
+    if (offset > 0) this.pendingAnchors.push({ anchor, offset });
+    return anchor;
+  }
+
+  addMedia(media) {
+    this.pendingMedia.push(media);
+    if (this.inline.text === '') this.endBlock();
+  }
+
+  /** Turns the buffered text into a block, at the edge of a block element. */
+  endBlock() {
+    if (this.isSingleBlock) {
+      this.inline.addGap(Gap.LINE_BREAK);
+      return;
+    }
+    if (this.inline.text !== '') this.addText(this.inline.take());
+    if (this.pendingMedia.length > 0) {
+      for (const media of this.pendingMedia.splice(0)) this.addBlock('media').media = media;
+    }
+  }
+
+  addText(content) {
+    const { text } = content;
+    if (text.length <= 5 && DECORATION_ONLY.test(text)) return;
+    const mayHaveManyLines = text.length > 2 * MAX_CODE_LINE_COUNT && text.includes('\n');
+    if (text.length > MAX_BLOCK_LENGTH || mayHaveManyLines) {
+      this.addProseChunks(splitProse(content));
+    } else {
+      this.addTextBlock(content);
+    }
+  }
+
+  addTextBlock(content) {
+    const block = this.addBlock(this.textType, content);
+    if (this.textType === 'heading') block.level = this.headingLevel;
+  }
+
+  addProseChunks(chunks) {
+    this.moveAnchorsToChunks(chunks);
+    this.addTextBlock(chunks[0]);
+    for (const chunk of chunks.slice(1)) this.addBlock('paragraph', chunk).isContinuation = true;
+  }
+
+  addListing(content) {
+    const chunks = splitCode(content);
+    const columnCount = chunks.reduce((width, { text }) => Math.max(width, getLongestLineWidth(text)), 0);
+    const listing = { id: this.nextGroupId++, chunkCount: chunks.length, columnCount };
+    this.moveAnchorsToChunks(chunks);
+    chunks.forEach((chunk, chunkIndex) => {
+      const { endsLine } = chunk;
+      Object.assign(this.addBlock('code', chunk), { direction: 'ltr', listing, chunkIndex, endsLine });
+    });
+  }
+
+  moveAnchorsToChunks(chunks) {
+    let chunkIndex = 0;
+    for (const { anchor, offset } of this.pendingAnchors.splice(0)) {
+      if (anchor.start !== this.blocks.length) continue;
+      while (chunkIndex + 1 < chunks.length && chunks[chunkIndex + 1].offset <= offset + 1) chunkIndex += 1;
+      anchor.start += chunkIndex;
+      anchor.end = anchor.start + 1;
+    }
+  }
+
+  /** Calls `render`, and returns all the text that it wrote as the content of one block. */
+  captureContent(render) {
+    this.isSingleBlock = true;
+    render();
+    this.isSingleBlock = false;
+    return this.inline.take();
+  }
+}

@@ -1,0 +1,109 @@
+import { getChildElements } from '../tree/element';
+import { BLOCK, HEADING, MEDIA } from '../tree/tags';
+import { Gap } from './wordBoundaries';
+
+const BULLETS = ['•', '◦', '▪'];
+const ROMAN_NUMERALS = Object.entries({
+  m: 1000,
+  cm: 900,
+  d: 500,
+  cd: 400,
+  c: 100,
+  xc: 90,
+  l: 50,
+  xl: 40,
+  x: 10,
+  ix: 9,
+  v: 5,
+  iv: 4,
+  i: 1,
+});
+
+function formatRoman(number) {
+  let remainder = number;
+  let text = '';
+  for (const [numeral, value] of ROMAN_NUMERALS) {
+    text += numeral.repeat(Math.floor(remainder / value));
+    remainder %= value;
+  }
+  return text;
+}
+
+function formatAlphabetic(number) {
+  const letter = String.fromCharCode(0x61 + ((number - 1) % 26));
+  return number > 26 ? formatAlphabetic(Math.floor((number - 1) / 26)) + letter : letter;
+}
+
+function formatOrdinal(number, type) {
+  if (number < 1 || number > 3999 || !/^[ai]$/i.test(type)) return String(number);
+  const text = type.toLowerCase() === 'a' ? formatAlphabetic(number) : formatRoman(number);
+  return type === type.toUpperCase() ? text.toUpperCase() : text;
+}
+
+function parseOrdinal(value, defaultValue) {
+  const number = Number.parseInt(value, 10);
+  return Number.isSafeInteger(number) ? number : defaultValue;
+}
+
+function createNumbering(list) {
+  const { reversed, start, type } = list.attributes;
+  if (reversed === undefined) return { type, step: 1, nextNumber: parseOrdinal(start, 1) };
+  const itemCount = getChildElements(list).filter((child) => child.name === 'li').length;
+  return { type, step: -1, nextNumber: parseOrdinal(start, itemCount) };
+}
+
+function takeMarker({ attributes }, list) {
+  if (!list?.numbering) return BULLETS[(list?.depth ?? 0) % BULLETS.length];
+  const { numbering } = list;
+  const number = parseOrdinal(attributes.value, numbering.nextNumber);
+  numbering.nextNumber = number + numbering.step;
+  return `${formatOrdinal(number, attributes.type ?? numbering.type ?? '1')}.`;
+}
+
+/** Galleries and grids of teasers are marked up as lists, and styled without bullets. */
+function isCard({ descendantFlags, textLength, children }) {
+  if (descendantFlags & HEADING) return true;
+  if (!(descendantFlags & MEDIA)) return false;
+  const hasOwnText = children.some((child) =>
+    typeof child === 'string' ? child.trim() : child.name === 'p',
+  );
+  return textLength === 0 || ((descendantFlags & BLOCK) !== 0 && !hasOwnText);
+}
+
+export function renderList(element, writer, renderChildren) {
+  const outerList = writer.list;
+  writer.list = {
+    depth: outerList === null ? 0 : outerList.depth + 1,
+    numbering: element.name === 'ol' ? createNumbering(element) : null,
+  };
+  // Editors nest a list directly in a list, with no item around it.
+  if (element.parent.name === 'ul' || element.parent.name === 'ol')
+    renderIndented(element, writer, renderChildren);
+  else renderChildren(element, writer);
+  writer.list = outerList;
+}
+
+export function renderIndented(element, writer, renderChildren) {
+  writer.indentDepth += 1;
+  renderChildren(element, writer);
+  writer.endBlock();
+  writer.indentDepth -= 1;
+}
+
+export function renderListItem(element, writer, renderChildren) {
+  const { list, inline } = writer;
+  const marker = takeMarker(element, list);
+  if (writer.isSingleBlock) {
+    if (element.textLength > 0 && !inline.isPreformatted && !(element.descendantFlags & BLOCK)) {
+      inline.write(marker);
+      inline.addGap(Gap.SPACE);
+    }
+    renderChildren(element, writer);
+  } else if (!list?.numbering && !list?.depth && isCard(element)) {
+    renderChildren(element, writer);
+  } else {
+    writer.marker = marker;
+    renderIndented(element, writer, renderChildren);
+    writer.marker = null;
+  }
+}

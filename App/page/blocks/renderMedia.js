@@ -1,0 +1,111 @@
+import { decodeUrlPart } from '../decodeUrlPart';
+import {
+  getDefaultSource,
+  getImageSource,
+  getPictureSource,
+  getPlayerSource,
+} from '../metadata/mediaSources';
+import { collapseWhitespace, findDescendant } from '../tree/element';
+
+const MAX_ICON_SIZE = 64;
+const MAX_SPACER_SIZE = 10;
+const MIN_PHOTO_WIDTH = 250;
+const MAX_LABEL_LENGTH = 300;
+
+const DECORATION_FILE =
+  /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])/i;
+const DECORATION_CLASS = /(?:^|[\s_-])(?:icon|avatar|gravatar|spinner)(?![a-z])/i;
+const TEXT_IMAGE_CLASS = /emoji|emoticon|smil(?:ey|ie)|latex|math/i;
+const EMOJI_ONLY = /^[\u200d\u2190-\u2bff\ud83c-\ud83e\udc00-\udfff\ufe0f]+$/;
+const STYLE_SIZES = { width: /(?:^|[;\s])width:\s*(\d+)px/i, height: /(?:^|[;\s])height:\s*(\d+)px/i };
+
+function getDeclaredSize({ attributes }, dimension) {
+  const value =
+    attributes[dimension] ?? (attributes.style && STYLE_SIZES[dimension].exec(attributes.style)?.[1]);
+  const size = Number.parseInt(value, 10);
+  return size >= 0 && size < Infinity && !value.includes('%') ? size : null;
+}
+
+function getFileName(url) {
+  const queryIndex = url.indexOf('?');
+  const path = queryIndex === -1 ? url : url.slice(0, queryIndex);
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+function getAuthorLabel({ attributes }) {
+  return collapseWhitespace(attributes.alt || attributes['aria-label'] || attributes.title || '');
+}
+
+function createMedia(kind, element, src, link) {
+  return {
+    kind,
+    src,
+    label: (getAuthorLabel(element) || decodeUrlPart(getFileName(src))).slice(0, MAX_LABEL_LENGTH),
+    href: link === null ? null : link.href,
+    width: getDeclaredSize(element, 'width'),
+    height: getDeclaredSize(element, 'height'),
+  };
+}
+
+/** Tracking pixels, spacers, icons and avatars. */
+function isDecoration(image, { src, width, height }) {
+  if (width !== null || height !== null) {
+    const isFluid = width === 0 && image.attributes.srcset !== undefined;
+    if (isFluid) return false;
+    if (Math.min(width ?? height, height ?? width) <= MAX_SPACER_SIZE) return true;
+    if (Math.max(width, height) <= MAX_ICON_SIZE) return true;
+    if (width >= MIN_PHOTO_WIDTH) return false;
+  }
+  const fileName = getFileName(src);
+  const isBeacon =
+    image.parent.name === 'noscript' && !image.attributes.alt && !/\.(?:jpe?g|png|webp)/i.test(fileName);
+  const isUnlabelledDrawing = fileName.endsWith('.svg') && image.attributes.alt === '';
+  return (
+    isBeacon ||
+    isUnlabelledDrawing ||
+    DECORATION_FILE.test(fileName) ||
+    DECORATION_CLASS.test(image.attributes.class ?? '')
+  );
+}
+
+/** Adds `media` unless the page has already shown it, as a `noscript` copy of a lazy image does. */
+function addOnce(media, defaultSource, writer) {
+  const { mediaSources, inline } = writer;
+  if (inline.link !== null) inline.link.hasMedia = true;
+  if (mediaSources.has(media.src) || mediaSources.has(`${defaultSource} ${media.label}`)) return;
+  mediaSources.add(media.src);
+  if (defaultSource !== '') mediaSources.add(`${defaultSource} ${media.label}`);
+  writer.addMedia(media);
+}
+
+function addImage(image, src, writer) {
+  const { alt, class: className } = image.attributes;
+  if (alt && (EMOJI_ONLY.test(alt) || (className !== undefined && TEXT_IMAGE_CLASS.test(className)))) {
+    writer.inline.addText(alt);
+    return;
+  }
+  const media = src === '' ? null : createMedia('image', image, src, writer.inline.link);
+  if (media !== null && !isDecoration(image, media)) {
+    addOnce(media, getDefaultSource(image), writer);
+  } else if (alt && writer.isSingleBlock && image.parent.textLength === 0 && writer.inline.text === '') {
+    // In a table cell an icon is the datum, such as a tick for "Yes".
+    writer.inline.addText(`${alt} `);
+  }
+}
+
+export function renderImage(element, writer) {
+  addImage(element, getImageSource(element), writer);
+}
+
+export function renderPicture(element, writer, renderChildren) {
+  const image = findDescendant(element, ({ name }) => name === 'img') ?? element;
+  addImage(image, getPictureSource(element) || getImageSource(image), writer);
+  if (element.textLength > 0) {
+    renderChildren({ children: element.children.filter((child) => child !== image) }, writer);
+  }
+}
+
+export function renderPlayer(element, writer) {
+  const src = getPlayerSource(element);
+  if (src !== '') addOnce(createMedia(element.name, element, src, writer.inline.link), src, writer);
+}

@@ -1,0 +1,71 @@
+function invertTable(table) {
+  return new Map(
+    Object.entries(table).flatMap(([kind, keys]) => keys.split(/\s+/).map((key) => [key, kind])),
+  );
+}
+
+const KINDS_BY_TAG = invertTable({ menu: 'nav', sidebar: 'aside', footer: 'footer', other: 'dialog' });
+
+const KINDS_BY_ROLE = invertTable({
+  menu: 'navigation banner menu menubar toolbar',
+  sidebar: 'complementary',
+  footer: 'contentinfo',
+  other: 'dialog alertdialog tooltip',
+});
+
+/** Words of class names and ids. */
+const KINDS_BY_WORD = invertTable({
+  menu: 'nav navbar navigation menu megamenu submenu breadcrumb breadcrumbs masthead topbar toolbar toc dropdown skip filters facets',
+  sidebar: 'sidebar aside rail',
+  cookieNotice: 'cookie cookies consent gdpr',
+  share: 'share sharing social sharebar',
+  related: 'related recommended recommendations recirc popular trending tags',
+  comments: 'comment comments commentlist respond',
+  footer: 'footer copyright',
+  other:
+    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature cta',
+});
+
+/** Class names that describe a state or a topic of the content, such as `has-sidebar` and `tag-cookies`. */
+const MODIFIER_PREFIX = /^(?:has|no|with|without|is|tag|category|topic)[-_]|[:[]/;
+const HIDING_CLASSES = new Set(['hidden', 'hide', 'd-none', 'is-hidden', 'sr-only', 'visually-hidden']);
+const RESPONSIVE_DISPLAY_CLASS = /(?::|\bd-\w\w-)(?:block|flex|grid|inline|table)/;
+
+function classifyName(name) {
+  if (MODIFIER_PREFIX.test(name)) return null;
+  const words = name.match(/[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g) ?? [];
+  for (let index = 0; index < words.length; index += 1) {
+    const kind = KINDS_BY_WORD.get(words[index].toLowerCase());
+    if (kind !== undefined) return kind;
+  }
+  return null;
+}
+
+function classifyNames(names, cache) {
+  const tokens = names.split(' ');
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    if (HIDING_CLASSES.has(token) && !RESPONSIVE_DISPLAY_CLASS.test(names)) return 'hidden';
+    if (!cache.has(token)) cache.set(token, classifyName(token));
+    if (cache.get(token) !== null) return cache.get(token);
+  }
+  return null;
+}
+
+/** The kind of boilerplate that an element's tag or role declares it to be, or null. */
+export function getLandmarkKind({ name, attributes }) {
+  return KINDS_BY_TAG.get(name) ?? KINDS_BY_ROLE.get(attributes.role?.toLowerCase()) ?? null;
+}
+
+/**
+ * The kind of boilerplate that an element's class names or id suggest, or null.
+ *
+ * @param {import('../tree/element').Element} element
+ * @param {Map<string, string | null>} cache Results by class name, shared by one page's calls.
+ */
+export function getNamedKind({ attributes }, cache) {
+  const classKind = attributes.class ? classifyNames(attributes.class, cache) : null;
+  return (
+    classKind ?? (attributes.id && attributes.id.length <= 24 ? classifyNames(attributes.id, cache) : null)
+  );
+}

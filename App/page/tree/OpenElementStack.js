@@ -1,0 +1,53 @@
+import { addToSummary } from './element';
+import { BLOCK, IMPLIED_END_TAGS, SCOPE, TAG_FLAGS } from './tags';
+
+/**
+ * The stack of open elements. Every query takes constant time, so that stray end tags in a deep
+ * tree cost no search. The root has depth 0, which therefore also means "not open".
+ */
+export class OpenElementStack {
+  constructor(root) {
+    this.tags = new Map();
+    this.top = { element: root, tag: null, below: null, depth: 0, scopeDepth: 0, blockDepth: 0 };
+  }
+
+  /** Returns the record of a tag name. Its `openDepth` is that of the innermost open element. */
+  getTag(name) {
+    let tag = this.tags.get(name);
+    if (tag === undefined) {
+      tag = { name, flags: TAG_FLAGS.get(name) ?? 0, impliedEnd: IMPLIED_END_TAGS.get(name), openDepth: 0 };
+      this.tags.set(name, tag);
+    }
+    return tag;
+  }
+
+  getOpenDepth(name) {
+    return this.tags.get(name)?.openDepth ?? 0;
+  }
+
+  /** Appends `element` to the current element and makes it the current one. */
+  push(element, tag) {
+    const below = this.top;
+    const depth = below.depth + 1;
+    element.parent = below.element;
+    below.element.children.push(element);
+    this.top = {
+      element,
+      tag,
+      below,
+      depth,
+      scopeDepth: tag.flags & SCOPE ? depth : below.scopeDepth,
+      blockDepth: tag.flags & (BLOCK | SCOPE) ? depth : below.blockDepth,
+      previousOpenDepth: tag.openDepth,
+    };
+    tag.openDepth = depth;
+  }
+
+  pop() {
+    const { element, tag, below, previousOpenDepth } = this.top;
+    tag.openDepth = previousOpenDepth;
+    this.top = below;
+    addToSummary(below.element, element);
+    return element;
+  }
+}
