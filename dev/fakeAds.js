@@ -1,14 +1,19 @@
 /**
- * Creates the client of `server/createFakeAdNetwork.js`.
+ * Creates an ad network with one ad, which links to the sample site. The gateway decides whether a request fills.
  *
  * @returns {import('../App/services/ads').AdService}
  */
-export function createFakeAds(gatewayUrl) {
+export function createFakeAds(gatewayUrl, sampleSiteUrl) {
+  const ad = {
+    title: 'Harbour Tide Tables',
+    text: 'A sample ad for development',
+    actionLabel: 'Open',
+    url: `${sampleSiteUrl}/table`,
+  };
   return {
-    requestAd: () =>
-      fetch(`${gatewayUrl}/ad`).then(
-        (response) => response.json(),
-        () => null,
-      ),
+    async requestAd() {
+      const response = await fetch(`${gatewayUrl}/ad-requests`, { method: 'POST' }).catch(() => null);
+      return response?.status === 200 ? ad : null;
+    },
   };
 }

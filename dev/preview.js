@@ -7,6 +7,7 @@ import { createFakeAds } from './fakeAds';
 import { createFakeBilling } from './fakeBilling';
 
 const { origin, searchParams } = new URL(window.location.href);
+const { sampleSiteUrl, starterLinks } = window.previewConfig;
 
 installPolyfills({ fontScale: Number(searchParams.get('fontScale') ?? 1) });
 
@@ -14,8 +15,8 @@ const services = {
   ...createBaseServices({ apiBaseUrl: `${origin}/api` }),
   ...createBrowserServices({ launchUrl: searchParams.get('launchUrl') }),
   billing: createFakeBilling(origin),
-  ads: createFakeAds(origin),
-  starterLinks: window.previewConfig.starterLinks,
+  ads: createFakeAds(origin, sampleSiteUrl),
+  starterLinks,
 };
 
 registerRootComponent(() => <App services={services} />);

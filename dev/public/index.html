@@ -12,6 +12,7 @@
       #root {
         height: 100%;
         margin: 0;
+        background: Canvas;
         overflow: clip;
       }
       #root {

@@ -1,12 +1,12 @@
 const { execFile, spawn } = require('node:child_process');
 const { once } = require('node:events');
 const path = require('node:path');
-const { setTimeout } = require('node:timers/promises');
+const { PassThrough } = require('node:stream');
 const { promisify } = require('node:util');
 const { startHttpServer } = require('./startHttpServer');
+const { waitUntilReady } = require('./waitUntilReady');
 
 const API_DIRECTORY = path.join(__dirname, '../../api');
-const HEALTH_POLL_INTERVAL_MS = 50;
 const RAISED_RATE_LIMIT = '1000';
 
 /** Compiles the Go server into `outputDirectory` and returns the executable's path. */
@@ -24,17 +24,8 @@ async function findUnusedUrl() {
   return server.url;
 }
 
-async function waitUntilHealthy(url, child) {
-  while (child.exitCode === null && child.signalCode === null) {
-    const response = await fetch(`${url}/healthz`).catch(() => null);
-    if (response?.ok) return;
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  }
-  throw new Error(`pilcrow-api exited during start-up with status=${child.exitCode ?? child.signalCode}`);
-}
-
-/** Starts the Go server on a loopback port, and resolves when it is healthy. `onOutput` receives its log text. */
-async function startApi({ executablePath, databaseUrl, smtpUrl, secrets, onOutput }) {
+/** Starts the Go server on a loopback port, and resolves when it is healthy. `output` streams its log. */
+async function startApi({ executablePath, databaseUrl, smtpUrl, secrets }) {
   const url = await findUnusedUrl();
   const child = spawn(executablePath, {
     env: {
@@ -51,16 +42,26 @@ async function startApi({ executablePath, databaseUrl, smtpUrl, secrets, onOutpu
       RATE_LIMIT_FAILURES_PER_ADDRESS_PER_DAY: RAISED_RATE_LIMIT,
     },
   });
-  child.stdout.setEncoding('utf8').on('data', onOutput);
-  child.stderr.setEncoding('utf8').on('data', onOutput);
+  const output = new PassThrough({ encoding: 'utf8' });
+  const logChunks = [];
+  const getLog = () => logChunks.join('');
+  output.on('data', (text) => logChunks.push(text));
+  child.stdout.pipe(output, { end: false });
+  child.stderr.pipe(output, { end: false });
 
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
-  const exited = once(child, 'exit').finally(() => process.off('exit', killChild));
+  const exitController = new AbortController();
+  const exited = once(child, 'close').then(([exitCode]) => {
+    process.off('exit', killChild);
+    exitController.abort(new Error(`pilcrow-api exited with code=${exitCode}: ${getLog()}`));
+  });
 
-  await waitUntilHealthy(url, child);
+  await waitUntilReady(`${url}/healthz`, exitController.signal);
   return {
     url,
+    output,
+    getLog,
     async stop() {
       killChild();
       await exited;

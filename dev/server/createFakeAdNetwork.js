@@ -1,14 +1,9 @@
-/** Creates an ad network that has one ad, which links to `adUrl`, and fills on command. */
-function createFakeAdNetwork(adUrl) {
-  const ad = {
-    title: 'Harbour Tide Tables',
-    text: 'A sample ad for development',
-    actionLabel: 'Open',
-    url: adUrl,
-  };
+/** Answers `dev/fakeAds.js` with 200 for a fill and 204 for none, on command. */
+function createFakeAdNetwork() {
   let hasFill = true;
   return {
-    getAd: () => (hasFill ? ad : null),
+    handleRequest: (_request, response) => response.sendStatus(hasFill ? 200 : 204),
+    getStatus: () => ({ hasFill }),
     setHasFill(value) {
       hasFill = value;
     },

@@ -9,7 +9,7 @@ function authorizeUpgrade(request) {
   request.url = pathname;
 }
 
-/** Creates the routes that the app calls in development: `/api`, `/store` and `/ad`. */
+/** Creates the routes that the app calls in development: `/api`, `/store` and `/ad-requests`. */
 function createGateway({ store, adNetwork }) {
   let apiUrl = null;
   // The connection is dropped while the API is down, so that the app sees an unreachable server and not a 502.
@@ -24,7 +24,7 @@ function createGateway({ store, adNetwork }) {
     apiUrl ? apiProxy(request, response, next) : request.socket.destroy(),
   );
   router.use('/store', store.router);
-  router.get('/ad', (_request, response) => response.json(adNetwork.getAd()));
+  router.post('/ad-requests', adNetwork.handleRequest);
 
   return {
     router,

@@ -1,4 +1,4 @@
-const { once } = require('node:events');
+const { EventEmitter, once } = require('node:events');
 const { buffer } = require('node:stream/consumers');
 const PostalMime = require('postal-mime');
 const { SMTPServer } = require('smtp-server');
@@ -10,8 +10,9 @@ async function readSignInMail(stream, session) {
   return { email: session.envelope.rcptTo[0].address, subject, code, receivedAt: Date.now() };
 }
 
-/** Starts a loopback SMTP server that appends each sign-in mail to `mails` and passes it to `onMail`. */
-async function startMailReceiver({ onMail } = {}) {
+/** Starts a loopback SMTP server that appends each sign-in mail to `mails` and emits it as `mail` on `events`. */
+async function startMailReceiver() {
+  const events = new EventEmitter();
   const mails = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -20,7 +21,7 @@ async function startMailReceiver({ onMail } = {}) {
     onData(stream, session, callback) {
       readSignInMail(stream, session).then((mail) => {
         mails.push(mail);
-        onMail?.(mail);
+        events.emit('mail', mail);
         callback();
       }, callback);
     },
@@ -32,6 +33,7 @@ async function startMailReceiver({ onMail } = {}) {
   return {
     url: `smtp://${LOOPBACK_HOST}:${server.address().port}`,
     mails,
+    events,
     /** Removes the newest mail to `email` and returns its code, or undefined if there is none. */
     takeCode(email) {
       const index = mails.findLastIndex((mail) => mail.email === email);

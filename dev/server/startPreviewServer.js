@@ -10,14 +10,14 @@ function requireLoopbackHost(request, response, next) {
 }
 
 /**
- * Serves the preview, the relay and the gateway from one loopback origin.
+ * Serves the preview, the relay and the gateway from one loopback origin. `dev/preview.js` reads `previewConfig`.
  * `fallback` is a `{ router, handleUpgrade }` for every other request, such as the bundle and its assets.
  */
-function startPreviewServer({ gateway, fallback, starterLinks, fetchUpstream = fetch, port }) {
+function startPreviewServer({ gateway, fallback, previewConfig, fetchUpstream = fetch, port }) {
   const app = express();
   app.use(requireLoopbackHost, express.static(path.join(__dirname, '../public')));
   app.get('/preview-config.js', (_request, response) => {
-    response.type('js').send(`window.previewConfig = ${JSON.stringify({ starterLinks })};`);
+    response.type('js').send(`window.previewConfig = ${JSON.stringify(previewConfig)};`);
   });
   app.use(gateway.router, fallback.router);
 

@@ -5,8 +5,12 @@ import { createTranslator } from './createTranslator';
 import { Device } from './Device';
 import { test as base } from './serverFixtures';
 
-// Chromium itself logs each failed request and 4xx or 5xx status. A device does not, and the app handles them.
-const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+const EXPECTED_CONSOLE_MESSAGES = [
+  // Chromium itself logs each failed request and 4xx or 5xx status. A device does not, and the app handles them.
+  /^(Failed to load resource|WebSocket connection to)/,
+  // The tests turn this setting on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
 
 /** Sends the browser's own requests, which are for media, through the test's network. */
 function routeMediaRequests(context, network) {
@@ -26,9 +30,8 @@ function routeMediaRequests(context, network) {
 function collectConsoleProblems(page, consoleProblems) {
   page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    const isProblem =
-      ['error', 'warning'].includes(message.type()) && !BROWSER_NETWORK_LOG.test(message.text());
-    if (isProblem) consoleProblems.push(message.text());
+    const isExpected = EXPECTED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message.text()));
+    if (['error', 'warning'].includes(message.type()) && !isExpected) consoleProblems.push(message.text());
   });
 }
 

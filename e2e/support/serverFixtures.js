@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
+import { join } from 'node:path';
 import { expect, test as base } from '@playwright/test';
 import { startSampleSite } from '../../dev/sampleSite/startSampleSite';
 import starterPages from '../../dev/sampleSite/starterPages.json';
@@ -18,6 +18,7 @@ import { createNetwork } from './createNetwork';
 
 const API_BUILD_TIMEOUT_MS = 300_000;
 const secrets = generateSecrets();
+const starterLinks = starterPages.map(({ title, host, path }) => ({ title, url: `https://${host}${path}` }));
 
 /** Gives each test its own servers on ephemeral loopback ports. docs/development.md describes each fixture. */
 export const test = base.extend({
@@ -40,17 +41,14 @@ export const test = base.extend({
 
   network: ({ site }, use) => use(createNetwork(site.url)),
   billing: ({}, use) => use(createFakeStore(secrets.receiptPrivateKey)),
-  ads: ({ site }, use) => use(createFakeAdNetwork(`${site.url}/table`)),
+  ads: ({}, use) => use(createFakeAdNetwork()),
   gateway: ({ billing, ads }, use) => use(createGateway({ store: billing, adNetwork: ads })),
 
-  previewUrl: async ({ gateway, network }, use) => {
+  previewUrl: async ({ gateway, network, site }, use) => {
     const server = await startPreviewServer({
       gateway,
       fallback: createBundleServer(process.env.E2E_BUILD_DIRECTORY),
-      starterLinks: starterPages.map((page) => ({
-        title: page.title,
-        url: `https://${page.host}${page.path}`,
-      })),
+      previewConfig: { sampleSiteUrl: site.url, starterLinks },
       fetchUpstream: network.fetchUrl,
     });
     await use(server.url);
@@ -72,29 +70,29 @@ export const test = base.extend({
 
   apiExecutablePath: [
     async ({}, use, { parallelIndex }) => {
-      await use(await buildApi(path.join(process.env.E2E_BUILD_DIRECTORY, `api-${parallelIndex}`)));
+      await use(await buildApi(join(process.env.E2E_BUILD_DIRECTORY, `api-${parallelIndex}`)));
     },
     { scope: 'worker', timeout: API_BUILD_TIMEOUT_MS },
   ],
 
   api: async ({ apiExecutablePath, databaseUrl, mailReceiver, gateway, previewUrl }, use, testInfo) => {
-    const logChunks = [];
-    let apiProcess;
+    const apiProcesses = [];
+    const getLog = () => apiProcesses.map((apiProcess) => apiProcess.getLog()).join('');
 
     async function start() {
-      apiProcess = await startApi({
+      const apiProcess = await startApi({
         executablePath: apiExecutablePath,
         databaseUrl,
         smtpUrl: mailReceiver.url,
         secrets,
-        onOutput: (text) => logChunks.push(text),
       });
+      apiProcesses.push(apiProcess);
       gateway.setApiUrl(apiProcess.url);
     }
 
     async function stop() {
       gateway.setApiUrl(null);
-      await apiProcess.stop();
+      await apiProcesses.at(-1).stop();
     }
 
     async function readSignInCode(email) {
@@ -104,12 +102,9 @@ export const test = base.extend({
 
     const { receiptPrivateKey } = secrets;
     const seedAccount = createAccountSeeder({ apiUrl: `${previewUrl}/api`, mailReceiver, receiptPrivateKey });
-    try {
-      await start();
-      await use({ start, stop, readSignInCode, seedAccount, getLog: () => logChunks.join('') });
-      await stop();
-    } finally {
-      await testInfo.attach('api.log', { body: logChunks.join('') });
-    }
+    await start();
+    await use({ start, stop, readSignInCode, seedAccount, getLog });
+    await stop();
+    await testInfo.attach('api.log', { body: getLog() });
   },
 });
