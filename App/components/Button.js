@@ -17,6 +17,7 @@ const VARIANT_TOKENS = {
 export function Button({
   label,
   variant = 'primary',
+  labelVariant = 'bodyStrong',
   icon,
   isBusy = false,
   disabled = false,
@@ -37,7 +38,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[tokens.label]} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={tokens.label} />}
-      <AppText variant="bodyStrong" color={tokens.label} style={styles.label}>
+      <AppText variant={labelVariant} color={tokens.label} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -72,6 +72,8 @@ function SheetOverlay({ title, subtitle, header, hasScrim = true, onClose, child
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        activeOffsetY={[-12, 12]}
+        failOffsetX={[-8, 8]}
         keyboardBlurBehavior="restore"
         topInset={insets.top + 12}
         animationConfigs={ANIMATION_CONFIG}

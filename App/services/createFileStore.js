@@ -9,7 +9,10 @@ export function createFileStore() {
     },
     async writeText(fileName, text) {
       directory.create({ idempotent: true });
-      new File(directory, fileName).write(text);
+      // An interrupted write must not damage the previous content.
+      const temporaryFile = new File(directory, `${fileName}.tmp`);
+      temporaryFile.write(text);
+      await temporaryFile.move(new File(directory, fileName), { overwrite: true });
     },
     async deleteFile(fileName) {
       const file = new File(directory, fileName);

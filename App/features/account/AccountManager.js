@@ -1,0 +1,3 @@
+export function AccountManager() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookmarkButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+const NO_BOOKMARKS = [];
+export const selectRecentBookmarks = () => NO_BOOKMARKS;
+export const selectBookmarkCount = () => 0;

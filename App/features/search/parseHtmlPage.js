@@ -1,0 +1,1 @@
+export { parsePage as parseHtmlPage } from '../../page/parsePage';

@@ -1,0 +1,4 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const subscriptionSlice = createSlice({ name: 'subscription', initialState: {}, reducers: {} });
+export const selectIsPlusActive = () => false;

@@ -1,0 +1,3 @@
+export function SyncManager() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export const selectSyncedCollections = () => NONE;
+const NONE = { bookmarks: false, history: false };

@@ -1,0 +1,3 @@
+export function StorageGate({ children }) {
+  return children;
+}

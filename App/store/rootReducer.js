@@ -1,0 +1,26 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { accountSlice } from '../features/account/accountSlice';
+import { deviceSlice } from '../features/device/deviceSlice';
+import { findSlice } from '../features/find/findSlice';
+import { mediaSlice } from '../features/media/mediaSlice';
+import { readerSlice } from '../features/reader/readerSlice';
+import { savedPagesSlice } from '../features/savedPages/savedPagesSlice';
+import { settingsSlice } from '../features/settings/settingsSlice';
+import { readingTotalsSlice } from '../features/start/readingTotalsSlice';
+import { subscriptionSlice } from '../features/subscription/subscriptionSlice';
+import { tabLoadsSlice } from '../features/tabs/tabLoadsSlice';
+import { tabsSlice } from '../features/tabs/tabsSlice';
+
+export const rootReducer = combineSlices(
+  accountSlice,
+  deviceSlice,
+  findSlice,
+  mediaSlice,
+  readerSlice,
+  readingTotalsSlice,
+  savedPagesSlice,
+  settingsSlice,
+  subscriptionSlice,
+  tabLoadsSlice,
+  tabsSlice,
+);
