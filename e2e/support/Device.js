@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 900;
 const LAUNCH_TIMEOUT_MS = 60_000;
+const ADDRESS_LABEL_KEYS = ['address.placeholder', 'browser.address', 'browser.insecureAddress'];
+const ADDRESS_MARKER = '<address>';
 
 /** One phone or tablet that runs the app, with its own storage. `page` is its Playwright page. */
 export class Device {
@@ -19,11 +21,18 @@ export class Device {
     await expect(this.page.getByRole('button').first()).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
+  /** Returns the locator of the toolbar's address field, whichever address it shows. */
+  getAddressField() {
+    const labelPatterns = ADDRESS_LABEL_KEYS.map((key) =>
+      this.t(key, { address: ADDRESS_MARKER }).replace(/[.()]/g, '\\$&').replace(ADDRESS_MARKER, '.+'),
+    );
+    return this.page.getByRole('button', { name: new RegExp(`^(${labelPatterns.join('|')})$`) });
+  }
+
   /** Submits `text` in the Address sheet, from Start or the Reader. It does not wait for the page. */
   async openAddress(text) {
-    const name = this.t('address.placeholder');
-    await this.page.getByRole('button', { name }).click();
-    const input = this.page.getByPlaceholder(name);
+    await this.getAddressField().click();
+    const input = this.page.getByPlaceholder(this.t('address.placeholder'));
     await input.fill(text);
     await input.press('Enter');
   }
