@@ -1,0 +1,2 @@
+DROP TABLE history_clears, history_entries, bookmarks;
+ALTER TABLE users DROP COLUMN sync_version;
