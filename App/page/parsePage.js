@@ -29,10 +29,13 @@ function lacksContent(page) {
 export function parsePage(html, { url }) {
   const tree = buildTree(html);
   const metadata = readMetadata(tree, url);
-  const content = buildBlocks(tree.root);
+  const content = buildBlocks(tree);
   const { blocks, anchors } = content;
   confirmFootnotes(blocks, anchors);
   const { regions, headlineIndex } = findRegions(content, metadata);
+
+  if (blocks[headlineIndex]?.type === 'paragraph')
+    Object.assign(blocks[headlineIndex], { type: 'heading', level: 1 });
 
   return {
     title: metadata.title || metadata.socialTitle || (blocks[headlineIndex]?.text ?? ''),

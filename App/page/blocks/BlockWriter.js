@@ -1,12 +1,11 @@
 import { MAX_BLOCK_LENGTH, MAX_CODE_LINE_COUNT, MAX_INDENT_DEPTH, MAX_QUOTE_DEPTH } from '../pageModel';
 import { InlineBuffer, NO_RUNS } from './InlineBuffer';
+import { isFiller, repeatsCaption, repeatsHeading } from './redundantText';
 import { splitCode, splitProse } from './splitContent';
 import { detectDirection, getLongestLineWidth } from './textMetrics';
 import { Gap } from './wordBoundaries';
 
 const NO_CONTENT = { text: '', runs: NO_RUNS };
-// Punctuation between items that a style sheet would set in one row, invisible characters and icon fonts.
-const DECORATION_ONLY = /^[\s|/\\·•›»«‹<>×,.:;()[\]\-–—→←\u00ad\u200b-\u200f\u2060\ue000-\uf8ff]+$/;
 
 /**
  * @typedef {object} Section The blocks that one element produced.
@@ -18,7 +17,8 @@ const DECORATION_ONLY = /^[\s|/\\·•›»«‹<>×,.:;()[\]\-–—→←\u00a
 
 /** Collects a page's blocks, anchors and sections while the renderers walk the tree. */
 export class BlockWriter {
-  constructor() {
+  constructor(redundantLinks = new Set()) {
+    this.redundantLinks = redundantLinks;
     this.blocks = [];
     this.anchors = [];
     /** @type {Section[]} The finished children of the element that is being rendered. */
@@ -91,9 +91,19 @@ export class BlockWriter {
     }
   }
 
+  isRedundant(content) {
+    const { blocks, closedRanges, textType } = this;
+    if (textType === 'paragraph') return isFiller(content);
+    // A copy in a collapsed range is no reason to leave out a visible one.
+    const minIndex = closedRanges[closedRanges.length - 1]?.end ?? 0;
+    return textType === 'caption'
+      ? isFiller(content) || repeatsCaption(content.text, blocks, minIndex)
+      : repeatsHeading(content.text, this.headingLevel, blocks, minIndex);
+  }
+
   addText(content) {
     const { text } = content;
-    if (text.length <= 5 && DECORATION_ONLY.test(text)) return;
+    if (this.isRedundant(content)) return;
     const mayHaveManyLines = text.length > 2 * MAX_CODE_LINE_COUNT && text.includes('\n');
     if (text.length > MAX_BLOCK_LENGTH || mayHaveManyLines) {
       this.addProseChunks(splitProse(content));

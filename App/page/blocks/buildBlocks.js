@@ -2,6 +2,7 @@ import { NO_ATTRIBUTES } from '../tokenizer/readTag';
 import { getKeyword } from '../tree/element';
 import { BLOCK, FORMATTING, LINK, TABLE_PART } from '../tree/tags';
 import { BlockWriter } from './BlockWriter';
+import { findRedundantLinks } from './redundantText';
 import { RENDERERS } from './renderers';
 import { getVisibility } from './visibility';
 import { Gap } from './wordBoundaries';
@@ -90,10 +91,10 @@ function clampAnchors(anchors, blockCount) {
  * Flattens the tree into blocks. `rootSection` tells which element produced which blocks, and
  * `closedRanges` which blocks the markup itself hides.
  *
- * @param {import('../tree/element').Element} root
+ * @param {import('../tree/buildTree').Tree} tree
  */
-export function buildBlocks(root) {
-  const writer = new BlockWriter();
+export function buildBlocks({ root, links }) {
+  const writer = new BlockWriter(findRedundantLinks(links));
   renderSection(root, writer, false);
   const { blocks, anchors, sections, closedRanges } = writer;
   const rootSection = sections[0] ?? { element: root, start: 0, end: 0, children: [] };

@@ -54,8 +54,9 @@ export function renderLink(element, writer, renderChildren) {
   inline.link = link;
   inline.style |= getLinkStyle(element, href);
   renderChildren(element, writer);
+  const isBlank = inline.writeCount === writeCount && !link.hasMedia && !inline.isPreformatted;
   // An icon that links within the page is a script's button or a permalink.
-  if (inline.writeCount === writeCount && !link.hasMedia && href[0] !== '#' && !inline.isPreformatted) {
+  if (isBlank && href[0] !== '#' && !writer.redundantLinks.has(element)) {
     inline.addText(` ${getIconLabel(element)} `);
   }
   inline.link = outerLink;

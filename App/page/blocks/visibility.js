@@ -4,11 +4,11 @@ const HIDING_STYLE = /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/
 const PANEL_NAME = /tab|accordion|panel|collaps|answer|faq|spoiler|toggle/i;
 /** Hidden text this long is content that a script would reveal, and not a status message. */
 const MIN_PANEL_LENGTH = 120;
-const MAX_ANNOTATION_LENGTH = 60;
+const MAX_ANNOTATION_LENGTH = 1000;
 
 // Text for screen readers, ligature names of icon fonts, and tooltips.
 const ANNOTATION_CLASS =
-  /sr-only|visually-?hidden|screen-?reader|show-for-sr|offscreen|material-(?:icons|symbols)|tooltip-?text/i;
+  /sr-only|visually-?hidden|screen-?reader|show-for-sr|offscreen|material-(?:icons|symbols)|(?:tooltip|popover|rollover|hovercard)[-_]*(?:text|content|body|block)/i;
 const LINE_NUMBER_CLASS =
   /(?:^|[\s_-])(?:line-?nos?|line-?num(?:ber)?|line-numbers-rows|lnt?|gutter)(?:\s|$)/i;
 
@@ -38,11 +38,12 @@ function isFormulaFallback(element) {
   );
 }
 
-function isAnnotation({ name, flags, attributes, textLength }, isPreformatted) {
+function isAnnotation({ name, flags, descendantFlags, attributes, textLength }, isPreformatted) {
   const className = attributes.class;
   if (className === undefined || textLength === 0) return false;
   if (isPreformatted || name === 'td') return LINE_NUMBER_CLASS.test(className);
-  return !(flags & (BLOCK | LINK)) && textLength <= MAX_ANNOTATION_LENGTH && ANNOTATION_CLASS.test(className);
+  const isInline = !(flags & LINK || (flags | descendantFlags) & BLOCK);
+  return isInline && textLength <= MAX_ANNOTATION_LENGTH && ANNOTATION_CLASS.test(className);
 }
 
 /**

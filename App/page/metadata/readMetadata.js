@@ -58,6 +58,7 @@ export function readMetadata({ root, indexedElements }, documentUrl) {
     language: root.attributes.lang?.trim() || null,
     baseUrl,
     refreshUrl: getRefreshUrl(contents.get('refresh'), baseUrl, documentUrl),
+    isDeclaredArticle: contents.get('og:type')?.toLowerCase() === 'article',
     hasScripts: indexedElements.some(({ name }) => name === 'script'),
   };
 }

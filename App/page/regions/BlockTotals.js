@@ -4,6 +4,7 @@ import { isUnspacedCharacter } from '../blocks/wordBoundaries';
 const MIN_PROSE_LENGTH = 50;
 /** A Chinese or Japanese character says about as much as this many letters. */
 const UNSPACED_CHARACTER_WEIGHT = 3;
+const NO_MEASURES = { textLength: 0, linkLength: 0, proseLength: 0, linkCount: 0 };
 
 function addContent(measures, { text, runs }) {
   const weight = isUnspacedCharacter(text[text.length >> 1]) ? UNSPACED_CHARACTER_WEIGHT : 1;
@@ -12,50 +13,43 @@ function addContent(measures, { text, runs }) {
     const { start, end, href } = runs[index];
     if (href === null) continue;
     measures.linkLength += (end - start) * weight;
-    if (href !== measures.lastHref) measures.linkCount += 1;
-    measures.lastHref = href;
+    if (index === 0 || href !== runs[index - 1].href) measures.linkCount += 1;
   }
 }
 
-function getProseLength({ type }, textLength, linkLength) {
-  const plainLength = textLength - linkLength;
-  if (type === 'code' || type === 'tableRow') return plainLength;
-  return type === 'paragraph' && plainLength >= MIN_PROSE_LENGTH ? plainLength : 0;
+function measureBlock(block) {
+  const { type } = block;
+  const measures = { textLength: 0, linkLength: 0, proseLength: 0, linkCount: 0 };
+  if (type === 'tableRow') block.cells.forEach((cell) => addContent(measures, cell));
+  else addContent(measures, block);
+
+  const plainLength = measures.textLength - measures.linkLength;
+  const isProse =
+    type === 'paragraph' ? plainLength >= MIN_PROSE_LENGTH : type === 'code' || type === 'tableRow';
+  if (isProse) measures.proseLength = plainLength;
+  return measures;
 }
 
 /** Running totals over a page's blocks, so that any range `{ start, end }` is measured in constant time. */
 export class BlockTotals {
   constructor(blocks) {
-    const size = blocks.length + 1;
-    this.textLengths = new Int32Array(size);
-    this.linkLengths = new Int32Array(size);
-    this.linkCounts = new Int32Array(size);
-    this.proseLengths = new Int32Array(size);
-
-    const measures = { textLength: 0, linkLength: 0, linkCount: 0, lastHref: null };
-    for (let index = 0; index < blocks.length; index += 1) {
-      const block = blocks[index];
-      const { textLength, linkLength } = measures;
-      if (block.type === 'tableRow') block.cells.forEach((cell) => addContent(measures, cell));
-      else addContent(measures, block);
-      this.textLengths[index + 1] = measures.textLength;
-      this.linkLengths[index + 1] = measures.linkLength;
-      this.linkCounts[index + 1] = measures.linkCount;
-      this.proseLengths[index + 1] =
-        this.proseLengths[index] +
-        getProseLength(block, measures.textLength - textLength, measures.linkLength - linkLength);
-    }
+    this.blockMeasures = blocks.map(measureBlock);
+    this.textLengths = new Array(blocks.length + 1).fill(0);
+    this.linkLengths = this.textLengths.slice();
+    this.linkCounts = this.textLengths.slice();
+    this.proseLengths = this.textLengths.slice();
+    this.excludeCollapsed([]);
   }
 
-  /** Leaves the collapsed blocks out of all lengths. Link counts stay. */
+  /** Leaves the blocks that have a kind out of all lengths. Link counts include every block. */
   excludeCollapsed(kinds) {
-    for (const totals of [this.textLengths, this.linkLengths, this.proseLengths]) {
-      let previousTotal = 0;
-      for (let index = 0; index < kinds.length; index += 1) {
-        const total = totals[index + 1];
-        totals[index + 1] = totals[index] + (kinds[index] === null ? total - previousTotal : 0);
-        previousTotal = total;
-      }
+    const { blockMeasures, textLengths, linkLengths, linkCounts, proseLengths } = this;
+    for (let index = 0; index < blockMeasures.length; index += 1) {
+      const measures = kinds[index] ? NO_MEASURES : blockMeasures[index];
+      textLengths[index + 1] = textLengths[index] + measures.textLength;
+      linkLengths[index + 1] = linkLengths[index] + measures.linkLength;
+      proseLengths[index + 1] = proseLengths[index] + measures.proseLength;
+      linkCounts[index + 1] = linkCounts[index] + blockMeasures[index].linkCount;
     }
   }
 

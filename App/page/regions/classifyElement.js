@@ -15,7 +15,7 @@ const KINDS_BY_ROLE = invertTable({
 
 /** Words of class names and ids. */
 const KINDS_BY_WORD = invertTable({
-  menu: 'nav navbar navigation menu megamenu submenu breadcrumb breadcrumbs masthead topbar toolbar toc dropdown skip filters facets',
+  menu: 'nav navbar navigation menu megamenu submenu breadcrumb breadcrumbs crumbs masthead topbar toolbar toc dropdown skip filters facets',
   sidebar: 'sidebar aside rail',
   cookieNotice: 'cookie cookies consent gdpr',
   share: 'share sharing social sharebar',
@@ -23,11 +23,13 @@ const KINDS_BY_WORD = invertTable({
   comments: 'comment comments commentlist respond',
   footer: 'footer copyright',
   other:
-    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature cta',
+    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature disclaimer cart minicart reviews postprofile',
 });
 
 /** Class names that describe a state or a topic of the content, such as `has-sidebar` and `tag-cookies`. */
 const MODIFIER_PREFIX = /^(?:has|no|with|without|is|tag|category|topic)[-_]|[:[]/;
+/** A longer id is made from a heading's words, and names no role. */
+const MAX_ID_LENGTH = 24;
 const HIDING_CLASSES = new Set(['hidden', 'hide', 'd-none', 'is-hidden', 'sr-only', 'visually-hidden']);
 const RESPONSIVE_DISPLAY_CLASS = /(?::|\bd-\w\w-)(?:block|flex|grid|inline|table)/;
 
@@ -66,6 +68,7 @@ export function getLandmarkKind({ name, attributes }) {
 export function getNamedKind({ attributes }, cache) {
   const classKind = attributes.class ? classifyNames(attributes.class, cache) : null;
   return (
-    classKind ?? (attributes.id && attributes.id.length <= 24 ? classifyNames(attributes.id, cache) : null)
+    classKind ??
+    (attributes.id && attributes.id.length <= MAX_ID_LENGTH ? classifyNames(attributes.id, cache) : null)
   );
 }

@@ -1,54 +1,98 @@
-import { HEADING } from '../tree/tags';
+import { HEADING, MAIN, NAVIGATION } from '../tree/tags';
 import { getLandmarkKind, getNamedKind } from './classifyElement';
+import { containsIndex, visitSections } from './layout';
 
-const FORUM_TYPE = /schema\.org\/(?:DiscussionForumPosting|QAPage)/i;
+/** A marked element with more than this share of the page is its content, whatever the mark says. */
+const MAX_LANDMARK_SHARE = 0.7;
+const MAX_NAMED_SHARE = 0.35;
+const MIN_WRAPPER_SHARE = 0.6;
+const MIN_CONTENT_LENGTH = 400;
+const MAX_FOOTER_LENGTH = 4000;
+/** Comments follow at least this much prose. After less, they are a discussion and so the content. */
+const MIN_ARTICLE_LENGTH = 500;
+/** These kinds are made of links and labels, so a class name alone does not collapse much prose. */
+const MAX_PROSE_LENGTHS = { menu: 600, share: 200, other: 2000 };
 
-function containsIndex({ start, end }, index) {
-  return index >= start && index < end;
+const MAX_PROSE_LINK_DENSITY = 0.25;
+
+function holdsContent(section, { headlineIndex }) {
+  const { flags, descendantFlags } = section.element;
+  return containsIndex(section, headlineIndex) || ((flags | descendantFlags) & MAIN) !== 0;
 }
 
-function isDiscussion(section) {
-  const { itemtype } = section.element.attributes;
-  if (itemtype !== undefined && FORUM_TYPE.test(itemtype)) return true;
-  for (let index = 0; index < section.children.length; index += 1) {
-    if (isDiscussion(section.children[index])) return true;
-  }
-  return false;
+function getLead({ start }, { headlineIndex }) {
+  return { start: Math.min(Math.max(headlineIndex, 0), start), end: start };
 }
 
-export function collapseBoilerplate(layout) {
-  const { rootSection, totals, kinds, headlineIndex, blocks } = layout;
-  const pageProseLength = totals.getProseLength(rootSection);
-  const cache = new Map();
-  layout.isDiscussion = isDiscussion(rootSection);
-  let keepsComments = layout.isDiscussion;
+function holdsMostProse(section, kind, maxShare, layout) {
+  const { totals, rootSection } = layout;
+  const proseLength = totals.getProseLength(section);
+  // The legal text of a cookie notice or a footer can outweigh a short page.
+  const followsContent =
+    layout.headlineIndex !== -1 && totals.getTextLength(getLead(section, layout)) >= MIN_CONTENT_LENGTH;
+  if (followsContent && (kind === 'cookieNotice' || (kind === 'footer' && proseLength < MAX_FOOTER_LENGTH)))
+    return false;
+  return proseLength > MIN_CONTENT_LENGTH && proseLength > maxShare * totals.getProseLength(rootSection);
+}
 
-  function getKind(section) {
-    const { element } = section;
-    if (containsIndex(section, headlineIndex)) return null;
-    const landmarkKind = getLandmarkKind(element);
-    let kind = landmarkKind;
-    if (kind === null && !(element.flags & HEADING)) kind = getNamedKind(element, cache);
-    if (kind === null) return element.name === 'header' && section.end <= headlineIndex ? 'menu' : null;
-    const proseLength = totals.getProseLength(section);
-    if (kind === 'comments') {
-      const leadLength = totals.getProseLength({ start: Math.max(headlineIndex, 0), end: section.start });
-      if ((proseLength > 0 && leadLength < 500) || pageProseLength < 200) keepsComments = true;
-      return keepsComments ? null : kind;
-    }
-    const share = landmarkKind ? 0.7 : 0.4;
-    return proseLength > pageProseLength * share && proseLength > 400 ? null : kind;
-  }
+/** Collapses what tags and roles declare to be navigation, asides, footers and dialogs. */
+export function collapseLandmarks(layout) {
+  visitSections(layout.rootSection, (section) => {
+    const isSiteHeader =
+      section.element.name === 'header' &&
+      (section.end <= layout.headlineIndex || section.element.descendantFlags & NAVIGATION);
+    const kind = isSiteHeader ? 'menu' : getLandmarkKind(section.element);
+    if (kind === null || holdsContent(section, layout)) return false;
+    if (holdsMostProse(section, kind, MAX_LANDMARK_SHARE, layout)) return false;
+    layout.kinds.fill(kind, section.start, section.end);
+    return true;
+  });
+}
 
-  function visit({ children }) {
-    for (let index = 0; index < children.length; index += 1) {
-      const section = children[index];
-      const kind = getKind(section);
-      if (kind === null) visit(section);
-      else {
-        kinds.fill(kind, section.start, section.end);
-      }
-    }
-  }
-  visit(rootSection);
+/** A wrapper such as `content-sidebar-wrap`, which holds most of what follows the headline. */
+function wrapsContent(section, layout) {
+  const { totals, rootSection, headlineIndex } = layout;
+  const rest = { start: headlineIndex + 1, end: rootSection.end };
+  const textLength = totals.getTextLength(section);
+  return (
+    textLength > Math.max(MIN_CONTENT_LENGTH, MIN_WRAPPER_SHARE * totals.getTextLength(rest)) &&
+    totals.getProseLength(rest) - totals.getProseLength(section) < MIN_ARTICLE_LENGTH
+  );
+}
+
+function isMisnamed(section, kind, layout) {
+  const { totals, headlineIndex, blocks } = layout;
+  if (section.end <= headlineIndex) return false;
+  const isProse =
+    totals.getProseLength(section) > (MAX_PROSE_LENGTHS[kind] ?? Infinity) &&
+    totals.getLinkDensity(section) < MAX_PROSE_LINK_DENSITY;
+  // Quoted posts are embedded in wrappers named after social media.
+  if (isProse || (kind === 'share' && blocks[section.start].quoteDepth > 0)) return true;
+  const isWrapper = kind !== 'cookieNotice' && kind !== 'footer' && wrapsContent(section, layout);
+  return isWrapper || holdsMostProse(section, kind, MAX_NAMED_SHARE, layout);
+}
+
+/** Replies under a question or a link, as opposed to comments under an article. */
+function startsDiscussion(section, layout) {
+  const { totals, headlineIndex, isDeclaredArticle } = layout;
+  if (section.start < headlineIndex || totals.getProseLength(getLead(section, layout)) >= MIN_ARTICLE_LENGTH)
+    return false;
+  const isShortReply = section.end - section.start >= 2 && totals.getLinkDensity(section) < 0.5;
+  return totals.getProseLength(section) > 0 || (isShortReply && !isDeclaredArticle);
+}
+
+/** Collapses what class names and ids call menus, share bars, comments and the like. */
+export function collapseNamedSections(layout) {
+  const { totals, kinds } = layout;
+
+  visitSections(layout.rootSection, (section) => {
+    const { element, start, end } = section;
+    if (kinds[start] !== null && totals.getTextLength(section) === 0) return true;
+    const kind = element.flags & HEADING ? null : getNamedKind(element, layout.nameCache);
+    if (kind === null || holdsContent(section, layout)) return false;
+    if (kind === 'comments') layout.isDiscussion ||= startsDiscussion(section, layout);
+    if (kind === 'comments' ? layout.isDiscussion : isMisnamed(section, kind, layout)) return false;
+    kinds.fill(kind, start, end);
+    return true;
+  });
 }

@@ -1,73 +1,43 @@
-function isMain({ name, attributes }) {
-  return name === 'main' || attributes.role === 'main';
-}
+import { findContainer } from './findContainer';
 
-function collapse(kinds, kind, start, end) {
-  for (let index = start; index < end; index += 1) kinds[index] ??= kind;
-}
+// The more surely a page is an article, the smaller the share that its body needs.
+const MAIN_SHARES = { declared: 0.5, headed: 0.8, other: 0.9, total: 0.5 };
+const ARTICLE_SHARES = { declared: 0.4, headed: 0.6, other: 0.7, total: 0.3 };
+const UNDECLARED_SHARES = { declared: 0.5, headed: 0.6, other: 0.75, total: 0.5 };
+/** What a character of a heading, label or link counts for, beside one of prose. */
+const LABEL_WEIGHT = 0.3;
+const MIN_BODY_PROSE_SHARE = 0.7;
+const MIN_DECLARED_BODY_LENGTH = 300;
+const MIN_BODY_LENGTH = 1500;
+/** With more text than this between the headline and the body, the body is not the whole content. */
+const MAX_LEAD_LENGTH = 1500;
 
-function findContainer({ rootSection, totals, headlineIndex }) {
-  const weigh = (section) => totals.getProseLength(section) + 0.1 * totals.getTextLength(section);
-  const afterHeadline = (section) =>
-    weigh({ start: Math.min(Math.max(section.start, headlineIndex), section.end), end: section.end });
-  const total = afterHeadline(rootSection);
-  let container = rootSection;
-  for (;;) {
-    let best = null;
-    let bestWeight = 0;
-    for (const child of container.children) {
-      const weight = afterHeadline(child);
-      if (weight > bestWeight) [best, bestWeight] = [child, weight];
-    }
-    if (best === null || best.end - best.start < 2) return container;
-    const { element } = best;
-    const hasHeadline = headlineIndex >= best.start && headlineIndex < best.end;
-    const isBody =
-      element.attributes.itemprop === 'articleBody' ||
-      /(?:article|entry|post|story|blog)[-_]*(?:body|content|text)/i.test(element.attributes.class ?? '');
-    const isSemantic = isMain(element) || (element.name === 'article' && hasHeadline) || isBody;
-    const hasTwin = container.children.some(
-      (child) =>
-        child !== best &&
-        child.element.name === element.name &&
-        child.element.attributes.class?.split(' ')[0] === element.attributes.class?.split(' ')[0] &&
-        afterHeadline(child) > 150,
-    );
-    const share = isSemantic ? 0.5 : hasHeadline ? 0.7 : 0.8;
-    if (
-      hasTwin ||
-      (['ul', 'ol', 'table', 'pre', 'dl', 'blockquote'].includes(element.name) && !hasHeadline) ||
-      bestWeight < share * afterHeadline(container) ||
-      bestWeight < 0.4 * total
-    )
-      return container;
-    container = best;
-  }
-}
+/**
+ * Finds the main content: an article's body where the page has one, else the part of the page that
+ * holds most of its text, links included.
+ *
+ * @param {import('./layout').Layout} layout
+ */
+export function findContent(layout) {
+  const { totals, headlineIndex, isDeclaredArticle } = layout;
+  const measureText = (range) => totals.getProseLength(range) + LABEL_WEIGHT * totals.getTextLength(range);
+  const main = findContainer(layout.rootSection, layout, measureText, MAIN_SHARES);
+  if (layout.isDiscussion) return { section: main, isArticle: false };
 
-export function collapseOutsideContent(layout) {
-  const { kinds, totals, headlineIndex, blocks } = layout;
-  const container = findContainer(layout);
-  const start = headlineIndex === -1 ? container.start : headlineIndex;
-  collapse(kinds, 'other', 0, start);
-  collapse(kinds, 'other', container.end, kinds.length);
-  const isArticle = totals.getProseLength(container) > 0.55 * totals.getTextLength(container);
-  if (!isArticle) return;
-
-  function visit(section) {
-    for (const child of section.children) {
-      if (child.end <= start + 1 || child.start >= container.end) continue;
-      const isOutside = child.end <= container.start;
-      if (
-        child.start > start &&
-        child.end - child.start >= 2 &&
-        totals.getLinkCount(child) >= 3 &&
-        totals.getLinkDensity(child) > 0.65 &&
-        child.element.name !== 'table'
-      ) {
-        collapse(kinds, 'related', child.start, child.end);
-      } else visit(child);
-    }
-  }
-  visit(layout.rootSection);
+  const measureProse = (range) =>
+    totals.getProseLength(range) +
+    LABEL_WEIGHT * totals.getTextLength(range) * (1 - totals.getLinkDensity(range));
+  const body = findContainer(
+    main,
+    layout,
+    measureProse,
+    isDeclaredArticle ? ARTICLE_SHARES : UNDECLARED_SHARES,
+  );
+  const proseLength = totals.getProseLength(body);
+  const lead = { start: headlineIndex === -1 ? main.start : headlineIndex, end: body.start };
+  const isArticle =
+    proseLength >= (isDeclaredArticle ? MIN_DECLARED_BODY_LENGTH : MIN_BODY_LENGTH) &&
+    proseLength >= MIN_BODY_PROSE_SHARE * totals.getTextLength(body) &&
+    totals.getTextLength(lead) <= MAX_LEAD_LENGTH;
+  return { section: isArticle ? body : main, isArticle };
 }

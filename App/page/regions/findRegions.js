@@ -1,32 +1,110 @@
 import { BlockTotals } from './BlockTotals';
-import { collapseBoilerplate } from './collapseBoilerplate';
-import { collapseOutsideContent } from './findContent';
+import { collapseBeforeContent, expandByline } from './contentStart';
+import { collapseLandmarks, collapseNamedSections } from './collapseBoilerplate';
+import { collapseTeasers } from './collapseTeasers';
+import { findContent } from './findContent';
 import { findHeadline } from './findHeadline';
+import { collapseRange, containsIndex, visitSections } from './layout';
 import { mergeRegions } from './mergeRegions';
+import { tidyCollapsedRanges } from './tidyCollapsedRanges';
 
+const FORUM_TYPE = /schema\.org\/(?:DiscussionForumPosting|QAPage)/i;
+/** The guesses are undone when they leave less text than this, and less than this share of it. */
+const MIN_EXPANDED_LENGTH = 800;
+const MIN_EXPANDED_ARTICLE_LENGTH = 300;
+const MIN_EXPANDED_SHARE = 0.2;
+/** A page with less text than this fits a screen or two, and is not searched for a main part. */
+const MIN_DIVISIBLE_LENGTH = 1000;
+
+const MIN_HIDDEN_PAGE_LENGTH = 2000;
+const MIN_HIDDEN_PAGE_SHARE = 0.9;
+
+function hasForumMarkup(rootSection) {
+  let isFound = false;
+  visitSections(rootSection, ({ element: { attributes } }) => {
+    isFound ||= attributes.itemtype !== undefined && FORUM_TYPE.test(attributes.itemtype);
+    return isFound;
+  });
+  return isFound;
+}
+
+/** Some pages hide all their content until a script has loaded. That content is shown. */
+function collapseHiddenRanges(layout, ranges) {
+  const { totals, rootSection, headlineIndex } = layout;
+  for (const range of ranges) {
+    const isContent =
+      containsIndex(range, headlineIndex) ||
+      totals.getProseLength(range) >
+        Math.max(MIN_HIDDEN_PAGE_LENGTH, MIN_HIDDEN_PAGE_SHARE * totals.getProseLength(rootSection));
+    if (!isContent) layout.kinds.fill('hidden', range.start, range.end);
+  }
+}
+
+/** The rules that guess from names and text, as opposed to reading what the markup declares. */
+function collapseAroundContent(layout, isShortPage) {
+  const { totals, kinds } = layout;
+  collapseNamedSections(layout);
+  totals.excludeCollapsed(kinds);
+
+  if (isShortPage) {
+    collapseBeforeContent(layout, layout.rootSection);
+    return;
+  }
+  const content = findContent(layout);
+  const { section } = content;
+  collapseBeforeContent(layout, section);
+  collapseRange(layout, 'other', { start: section.end, end: kinds.length });
+  totals.excludeCollapsed(kinds);
+
+  collapseTeasers(layout, content);
+  totals.excludeCollapsed(kinds);
+}
+
+/**
+ * Decides which blocks start collapsed, so that the page starts at its content. Nothing is removed.
+ *
+ * @param {ReturnType<import('../blocks/buildBlocks').buildBlocks>} content
+ * @param {ReturnType<import('../metadata/readMetadata').readMetadata>} metadata
+ * @returns {{ regions: import('../pageModel').Region[], headlineIndex: number }}
+ */
 export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
   const totals = new BlockTotals(blocks);
-  const headlineIndex = findHeadline(blocks, totals, metadata);
+  const hiddenRanges = closedRanges.filter(({ kind }) => kind === 'hidden');
   const kinds = new Array(blocks.length).fill(null);
-  const layout = { blocks, rootSection, totals, headlineIndex, kinds };
-  const pageProse = totals.getProseLength(rootSection);
-  for (const range of closedRanges) {
-    const { kind, start, end } = range;
-    if (
-      kind === 'hidden' &&
-      !(headlineIndex >= start && headlineIndex < end) &&
-      totals.getProseLength(range) <= Math.max(1000, pageProse * 0.5)
-    )
-      kinds.fill(kind, start, end);
-  }
-  collapseBoilerplate(layout);
-  totals.excludeCollapsed(kinds);
-  collapseOutsideContent(layout);
-  return {
-    headlineIndex,
-    regions: mergeRegions(
-      layout,
-      closedRanges.filter(({ kind }) => kind === 'details'),
-    ),
+  const layout = {
+    blocks,
+    rootSection,
+    totals,
+    kinds,
+    headlineIndex: -1,
+    nameCache: new Map(),
+    isDeclaredArticle: metadata.isDeclaredArticle,
+    isDiscussion: hasForumMarkup(rootSection),
   };
+  const headlineIndex = findHeadline(layout, hiddenRanges, metadata);
+  layout.headlineIndex = headlineIndex;
+
+  const isShortPage = totals.getTextLength(rootSection) < MIN_DIVISIBLE_LENGTH;
+  collapseHiddenRanges(layout, hiddenRanges);
+  collapseLandmarks(layout);
+  totals.excludeCollapsed(kinds);
+
+  const declaredKinds = kinds.slice();
+  const minLength = Math.min(
+    layout.isDeclaredArticle ? MIN_EXPANDED_ARTICLE_LENGTH : MIN_EXPANDED_LENGTH,
+    MIN_EXPANDED_SHARE * totals.getTextLength(rootSection),
+  );
+  collapseAroundContent(layout, isShortPage);
+  if (totals.getTextLength(rootSection) < minLength) {
+    layout.kinds = declaredKinds;
+    collapseBeforeContent(layout, rootSection);
+    totals.excludeCollapsed(layout.kinds);
+  }
+  tidyCollapsedRanges(layout);
+  if (!T.nb) expandByline(layout);
+
+  const detailsRanges = closedRanges.filter(
+    (range) => range.kind === 'details' && !containsIndex(range, headlineIndex),
+  );
+  return { headlineIndex, regions: mergeRegions(layout, detailsRanges) };
 }

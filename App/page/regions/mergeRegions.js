@@ -1,4 +1,23 @@
-const MIN_MEDIA_RUN_LENGTH = 4;
+import { findRanges } from './layout';
+
+/** Kinds that say little name a merged region only when they far outnumber the rest. */
+const VAGUE_KIND_WEIGHTS = { other: 0.1, hidden: 0.2, media: 0.2 };
+
+/** A reader looks for comments, so this many name a region whatever else it holds. */
+const MIN_COMMENT_BLOCK_COUNT = 12;
+
+function getDominantKind(kinds, { start, end }) {
+  const weights = new Map();
+  for (let index = start; index < end; index += 1) {
+    const kind = kinds[index];
+    weights.set(kind, (weights.get(kind) ?? 0) + (VAGUE_KIND_WEIGHTS[kind] ?? 1));
+  }
+  if (start === 0 && weights.has('menu')) return 'menu';
+  if (kinds[start] === 'media' && end < kinds.length) return 'media';
+  if (weights.get('comments') >= MIN_COMMENT_BLOCK_COUNT) return 'comments';
+  if (end === kinds.length && weights.has('footer')) weights.delete('menu');
+  return [...weights].reduce((best, entry) => (entry[1] > best[1] ? entry : best))[0];
+}
 
 function createRegion(kind, range, { blocks, totals }) {
   let mediaCount = 0;
@@ -8,21 +27,36 @@ function createRegion(kind, range, { blocks, totals }) {
   return { kind, start: range.start, end: range.end, linkCount: totals.getLinkCount(range), mediaCount };
 }
 
-export function mergeRegions(layout, details) {
+/** Keeps the outermost `details` whose summary is expanded, because regions don't nest. */
+function selectDetails(detailsRanges, kinds) {
+  let previousEnd = 0;
+  return [...detailsRanges]
+    .sort((first, second) => first.start - second.start)
+    .filter(({ start, end }) => {
+      if (start <= previousEnd || kinds[start - 1] !== null) return false;
+      previousEnd = end;
+      return true;
+    });
+}
+
+/**
+ * Turns each stretch of marked blocks into one region, and gives each `details` its summary block.
+ *
+ * @param {import('./layout').Layout} layout
+ * @param {{ start: number, end: number }[]} detailsRanges
+ * @returns {import('../pageModel').Region[]}
+ */
+export function mergeRegions(layout, detailsRanges) {
   const { kinds, blocks } = layout;
-  const regions = [];
-  const detailsEnds = new Map(details.map(({ start, end }) => [start, end]));
-  for (let start = 0; start < kinds.length;) {
-    let end = start;
-    if (detailsEnds.has(start) && kinds[start - 1] === null && regions[regions.length - 1]?.end !== start) {
-      end = detailsEnds.get(start);
-      blocks[start - 1].type = 'summary';
-      regions.push(createRegion('details', { start, end }, layout));
-    } else if (kinds[start] !== null) {
-      while (end < kinds.length && kinds[end] !== null) end += 1;
-      regions.push(createRegion(kinds[start], { start, end }, layout));
-    }
-    start = Math.max(end, start + 1);
+  const detailsRegions = selectDetails(detailsRanges, kinds).map((range) =>
+    createRegion('details', range, layout),
+  );
+  for (const { start, end } of detailsRegions) {
+    blocks[start - 1].type = 'summary';
+    kinds.fill(null, start, end);
   }
-  return regions;
+  return findRanges(kinds.length, (index) => kinds[index] !== null)
+    .map((range) => createRegion(getDominantKind(kinds, range), range, layout))
+    .concat(detailsRegions)
+    .sort((first, second) => first.start - second.start);
 }

@@ -23,6 +23,7 @@ class TreeBuilder {
     this.root = createElement('html', BLOCK, {});
     this.stack = new OpenElementStack(this.root);
     this.indexedElements = [];
+    this.links = [];
     this.streamedSegments = [];
     /** Formatting elements that were closed without their end tag, outermost first. */
     this.interruptedElements = [];
@@ -85,6 +86,7 @@ class TreeBuilder {
     const element = createElement(tag.name, tag.flags, attributes);
     this.stack.push(element, tag);
     this.elementCount += 1;
+    if (tag.flags & LINK) this.links.push(element);
     if (tag.flags & INDEXED) this.indexedElements.push(element);
     if (attributes.hidden !== undefined && isStreamedSegment(element)) this.streamedSegments.push(element);
   }
@@ -186,6 +188,7 @@ class TreeBuilder {
  * @typedef {object} Tree
  * @property {import('./element').Element} root Stands for html, head and body at once.
  * @property {import('./element').Element[]} indexedElements Metadata and resources, in document order.
+ * @property {import('./element').Element[]} links
  *
  * @param {string} html
  * @returns {Tree}
@@ -195,5 +198,5 @@ export function buildTree(html) {
   tokenize(html, builder);
   builder.closeFrom(1);
   insertStreamedSegments(builder.streamedSegments, builder.indexedElements);
-  return { root: builder.root, indexedElements: builder.indexedElements };
+  return { root: builder.root, indexedElements: builder.indexedElements, links: builder.links };
 }

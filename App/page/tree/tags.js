@@ -14,6 +14,8 @@ export const CONTROL = 1 << 9;
 export const PREFORMATTED = 1 << 10;
 /** Listed in `Tree.indexedElements`, so that reading metadata needs no walk of the tree. */
 export const INDEXED = 1 << 11;
+export const MAIN = 1 << 12;
+export const NAVIGATION = 1 << 13;
 
 const NAMES_BY_FLAG = [
   [
@@ -31,6 +33,8 @@ const NAMES_BY_FLAG = [
   [TABLE_PART, 'caption table tbody td tfoot th thead tr'],
   [HEADING, 'h1 h2 h3 h4 h5 h6'],
   [LINK, 'a'],
+  [MAIN, 'main'],
+  [NAVIGATION, 'nav'],
   [MEDIA, 'amp-img audio img picture video'],
   [MATH, 'math'],
   [CONTROL, 'button input label select textarea'],

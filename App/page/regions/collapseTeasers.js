@@ -1,0 +1,111 @@
+import { TABLE_PART } from '../tree/tags';
+import { getHeadingKind } from './getHeadingKind';
+import { collapseRange, findRanges, visitSections } from './layout';
+
+const MIN_LINK_COUNT = 3;
+const MIN_LINK_DENSITY = 0.7;
+const MAX_TEASER_LENGTH = 300;
+const MAX_TEASER_BLOCK_COUNT = 10;
+const MIN_TEASER_LINK_DENSITY = 0.3;
+const MIN_TEASER_SHARE = 0.6;
+/** A section with more than this share of the content's text is content, whatever it looks like. */
+const MAX_CLUTTER_SHARE = 0.25;
+const MIN_GALLERY_BLOCK_COUNT = 5;
+const IMAGE_HREF = /\.(?:jpe?g|png|webp|gif)/i;
+const GALLERY_CLASS = /gallery|slideshow/i;
+
+function isLinkList(section, { totals }) {
+  const { element, start, end } = section;
+  return (
+    end - start >= 2 &&
+    totals.getLinkCount(section) >= MIN_LINK_COUNT &&
+    totals.getLinkDensity(section) > MIN_LINK_DENSITY &&
+    element.name !== 'p' &&
+    !(element.flags & TABLE_PART)
+  );
+}
+
+function leadsToOtherPage({ type, text, runs, media }) {
+  if (type === 'media') return media.href !== null && !IMAGE_HREF.test(media.href);
+  const lastRun = runs[runs.length - 1];
+  return (
+    type === 'heading' &&
+    lastRun?.end === text.length &&
+    runs[0].start === 0 &&
+    /^[^#]/.test(lastRun.href ?? '')
+  );
+}
+
+/** A card that leads to another page: a linked heading or picture, and a line or two. */
+function isTeaser(section, { blocks, totals }) {
+  const blockCount = section.end - section.start;
+  return (
+    blockCount >= 2 &&
+    blockCount <= MAX_TEASER_BLOCK_COUNT &&
+    totals.getTextLength(section) <= MAX_TEASER_LENGTH &&
+    totals.getLinkDensity(section) >= MIN_TEASER_LINK_DENSITY &&
+    blocks.slice(section.start, section.end).some(leadsToOtherPage)
+  );
+}
+
+function isTeaserGroup({ children }, layout) {
+  if (children.length < 2) return false;
+  const teaserCount = children.filter((child) => isTeaser(child, layout)).length;
+  return teaserCount >= 2 && teaserCount >= children.length * MIN_TEASER_SHARE;
+}
+
+/** Returns the part of a gallery after its first picture and caption, or null for another section. */
+function getGalleryRest({ element, start, end }, { blocks }) {
+  if (end - start < MIN_GALLERY_BLOCK_COUNT || !GALLERY_CLASS.test(element.attributes.class ?? ''))
+    return null;
+  const offset = blocks
+    .slice(start, start + MIN_GALLERY_BLOCK_COUNT)
+    .findIndex(({ type }) => type === 'media');
+  if (offset === -1) return null;
+  const restStart = start + offset + 1;
+  return { start: blocks[restStart]?.type === 'caption' ? restStart + 1 : restStart, end };
+}
+
+/** A sign-up or contact form, whose labels are all that could be shown. */
+function isInertForm({ element, start, end }, { blocks }) {
+  return element.name === 'form' && !blocks.slice(start, end).some(({ type }) => type === 'form');
+}
+
+function getClutterKind(section, layout, isArticle) {
+  const headingKind = getHeadingKind(layout.blocks[section.start]);
+  if (headingKind !== null || !isArticle) return headingKind;
+  if (isInertForm(section, layout)) return 'other';
+  return isLinkList(section, layout) || isTeaserGroup(section, layout) ? 'related' : null;
+}
+
+/** Links to other stories that stand between an article's paragraphs with no wrapper of their own. */
+function collapseLooseLinks(layout, maxLength) {
+  const { blocks, totals, headlineIndex } = layout;
+  const isLink = (index) =>
+    index > headlineIndex && totals.getLinkDensity({ start: index, end: index + 1 }) > MIN_LINK_DENSITY;
+  for (const range of findRanges(blocks.length, isLink)) {
+    const { start, end } = range;
+    if (end - start < 2 || totals.getTextLength(range) > maxLength) continue;
+    const isLabelled = start > 0 && getHeadingKind(blocks[start - 1]) === 'related';
+    if (isLabelled || blocks.slice(start, end).every(leadsToOtherPage)) {
+      collapseRange(layout, 'related', range);
+    }
+  }
+}
+
+/** Collapses the small sections within the content that lead away from it. */
+export function collapseTeasers(layout, { section: content, isArticle }) {
+  const { totals, headlineIndex } = layout;
+  const maxLength = MAX_CLUTTER_SHARE * totals.getTextLength(content);
+  visitSections(layout.rootSection, (section) => {
+    const textLength = totals.getTextLength(section);
+    if (textLength === 0 || section.end - section.start < 2) return true;
+    if (section.start <= headlineIndex || (textLength > maxLength && section.end > content.start))
+      return false;
+    const galleryRest = isArticle ? getGalleryRest(section, layout) : null;
+    const kind = galleryRest === null ? getClutterKind(section, layout, isArticle) : 'media';
+    if (kind !== null) collapseRange(layout, kind, galleryRest ?? section);
+    return kind !== null;
+  });
+  if (isArticle) collapseLooseLinks(layout, maxLength);
+}
