@@ -16,7 +16,7 @@ const DECORATION_FILE =
   /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])/i;
 const DECORATION_CLASS = /(?:^|[\s_-])(?:icon|avatar|gravatar|spinner)(?![a-z])/i;
 const TEXT_IMAGE_CLASS = /emoji|emoticon|smil(?:ey|ie)|latex|math/i;
-const EMOJI_ONLY = /^[\u200d\u2190-\u2bff\ud83c-\ud83e\udc00-\udfff\ufe0f]+$/;
+const EMOJI_ONLY = /^(?:[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f){1,32}$/;
 const STYLE_SIZES = { width: /(?:^|[;\s])width:\s*(\d+)px/i, height: /(?:^|[;\s])height:\s*(\d+)px/i };
 
 function getDeclaredSize({ attributes }, dimension) {

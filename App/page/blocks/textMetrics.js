@@ -1,7 +1,7 @@
 const TAB_WIDTH = 8;
 const WIDE_CHARACTERS = /[\u1100-\u115f\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]+/g;
 const FIRST_STRONG_CHARACTER =
-  /([\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc])|[A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7a3]/;
+  /([\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc])|[A-Za-z\u00c0-\u0587\u0904-\u1fff\u3040-\ud7a3]/;
 
 /** The width of one line in character cells, in which an East Asian character takes two. */
 export function getLineWidth(line) {

@@ -101,7 +101,7 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
     totals.excludeCollapsed(layout.kinds);
   }
   tidyCollapsedRanges(layout);
-  if (!T.nb) expandByline(layout);
+  expandByline(layout);
 
   const detailsRanges = closedRanges.filter(
     (range) => range.kind === 'details' && !containsIndex(range, headlineIndex),

@@ -79,7 +79,9 @@ export function normalizeLineEnds(text) {
  * @param {(markup: string) => void} [handler.onComment] A comment or doctype, with its delimiters.
  */
 export function tokenize(source, handler) {
-  const html = normalizeLineEnds(source);
+  const text = normalizeLineEnds(source);
+  // NUL is replaced everywhere but in text. Both strings have the same indexes.
+  const html = text.includes('\0') ? text.replaceAll('\0', '\ufffd') : text;
   const cursor = { index: 0, name: '', attributes: NO_ATTRIBUTES, isSelfClosing: false };
   let textStart = 0;
 
@@ -90,7 +92,7 @@ export function tokenize(source, handler) {
     const isTag = isAsciiLetter(html.charCodeAt(cursor.index));
     if (!isTag && !isEndTag && next !== '!' && next !== '?') continue;
 
-    if (start > textStart) handler.onText(decodeText(html.slice(textStart, start)));
+    if (start > textStart) handler.onText(decodeText(text.slice(textStart, start)));
     if (!isTag) {
       cursor.index = findDeclarationEnd(html, start);
       handler.onComment?.(html.slice(start, cursor.index));
@@ -103,5 +105,5 @@ export function tokenize(source, handler) {
     }
     textStart = cursor.index;
   }
-  if (textStart < html.length) handler.onText(decodeText(html.slice(textStart)));
+  if (textStart < html.length) handler.onText(decodeText(text.slice(textStart)));
 }

@@ -64,8 +64,9 @@ class TreeBuilder {
     }
   }
 
-  onText(text) {
-    const { length } = text.trim();
+  onText(source) {
+    const { length } = source.trim();
+    const text = length > 0 && source.includes('\0') ? source.replaceAll('\0', '') : source;
     if (length > 0 && this.interruptedElements.length > 0) this.reopenInterruptedElements();
     const { element } = this.stack.top;
     element.children.push(text);
