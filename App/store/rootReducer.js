@@ -10,6 +10,10 @@ import { readingTotalsSlice } from '../features/start/readingTotalsSlice';
 import { subscriptionSlice } from '../features/subscription/subscriptionSlice';
 import { tabLoadsSlice } from '../features/tabs/tabLoadsSlice';
 import { tabsSlice } from '../features/tabs/tabsSlice';
+import { replicaSlice } from './replicaSlice';
+import { storageSlice } from './storageSlice';
+import { tablesReducer } from './tables/tablesSlice';
+import { undoableDeletionsSlice } from './undoableDeletionsSlice';
 
 export const rootReducer = combineSlices(
   accountSlice,
@@ -18,9 +22,13 @@ export const rootReducer = combineSlices(
   mediaSlice,
   readerSlice,
   readingTotalsSlice,
+  replicaSlice,
   savedPagesSlice,
   settingsSlice,
+  storageSlice,
   subscriptionSlice,
   tabLoadsSlice,
   tabsSlice,
+  undoableDeletionsSlice,
+  { tables: tablesReducer },
 );

@@ -1,0 +1,16 @@
+import { parseSearchTerms, searchRows } from '../../store/tables/searchRows';
+import { collectWholeDays } from './collectWholeDays';
+
+/** Returns entries that match `terms`, in no order. They include the newest `minEntryCount` matches. */
+export function findRecentMatches({ partitionsNewestFirst, hiddenIds }, terms, minEntryCount) {
+  return collectWholeDays(partitionsNewestFirst, minEntryCount, (partition) =>
+    searchRows(partition, terms).filter((entry) => !hiddenIds.includes(entry.id)),
+  );
+}
+
+/** Returns the newest `maxEntryCount` entries that match `query`, newest first. An empty query matches every entry. */
+export function searchHistory(history, query, maxEntryCount) {
+  return findRecentMatches(history, parseSearchTerms(query), maxEntryCount)
+    .sort((first, second) => second.visitedAt - first.visitedAt)
+    .slice(0, maxEntryCount);
+}

@@ -1,0 +1,77 @@
+import { UNDO_TIMEOUT_MS } from '../components/undoTimeout';
+import { createTimestamp, selectHasSynced } from './replicaSlice';
+import { filterRows } from './tables/partitions';
+import {
+  BOOKMARKS,
+  DAY_MS,
+  HISTORY_CLEARS,
+  HISTORY_ENTRIES,
+  HISTORY_TOMBSTONES,
+} from './tables/tableSchemas';
+import { removeRows, selectPartitions, selectRow, upsertRows } from './tables/tablesSlice';
+import { hideRow, selectHiddenIds, unhideRow } from './undoableDeletionsSlice';
+
+const UNSYNCED_TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
+
+export function tombstoneBookmarks(ids) {
+  return (dispatch, getState) => {
+    const rows = ids.map((id) => selectRow(getState(), BOOKMARKS, id)).filter((row) => row && !row.deleted);
+    const tombstones = rows.map((row) => ({
+      ...row,
+      title: '',
+      url: null,
+      deleted: true,
+      updatedAt: dispatch(createTimestamp(row.updatedAt)),
+      isPending: true,
+    }));
+    dispatch(upsertRows(BOOKMARKS, tombstones));
+  };
+}
+
+function tombstoneHistoryEntries(ids) {
+  return (dispatch) => {
+    const updatedAt = dispatch(createTimestamp());
+    const tombstones = ids.map((id) => ({ id, deleted: true, updatedAt, isPending: true }));
+    dispatch(upsertRows(HISTORY_TOMBSTONES, tombstones));
+    dispatch(removeRows(HISTORY_ENTRIES, ids));
+  };
+}
+
+function commitDeletion(schema, id) {
+  return (dispatch, getState) => {
+    if (!selectHiddenIds(getState(), schema).includes(id)) return;
+    dispatch(schema === BOOKMARKS ? tombstoneBookmarks([id]) : tombstoneHistoryEntries([id]));
+    dispatch(unhideRow({ tableName: schema.name, id }));
+  };
+}
+
+/** Hides a bookmark or history entry, which becomes a tombstone when Undo expires. Returns the function that undoes. */
+export function deleteRowWithUndo(schema, id) {
+  return (dispatch) => {
+    dispatch(hideRow({ tableName: schema.name, id }));
+    const commitTimer = setTimeout(() => dispatch(commitDeletion(schema, id)), UNDO_TIMEOUT_MS);
+    return function undoDeletion() {
+      clearTimeout(commitTimer);
+      dispatch(unhideRow({ tableName: schema.name, id }));
+    };
+  };
+}
+
+/** Completes the deletions whose Undo was on offer when the app last ended. */
+export function commitInterruptedDeletions(schema) {
+  return (dispatch, getState) => {
+    selectHiddenIds(getState(), schema).forEach((id) => dispatch(commitDeletion(schema, id)));
+  };
+}
+
+/** Drops old tombstones or Clear ranges on a device that has never synced, where nothing else would. */
+export function pruneTombstones(schema) {
+  return (dispatch, getState) => {
+    if (selectHasSynced(getState())) return;
+    const cutoffTime = dispatch(createTimestamp()) - UNSYNCED_TOMBSTONE_RETENTION_MS;
+
+    const isExpired = (row) => (row.deleted || schema === HISTORY_CLEARS) && row.updatedAt < cutoffTime;
+    const expiredIds = filterRows(selectPartitions(getState(), schema), isExpired).map((row) => row.id);
+    dispatch(removeRows(schema, expiredIds));
+  };
+}
