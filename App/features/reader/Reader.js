@@ -1,3 +1,70 @@
-export function Reader() {
-  return null;
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReaderContext, TypographyContext } from './ReaderContext';
+import { ReaderList } from './ReaderList';
+import { RefreshNotice } from './RefreshNotice';
+import { ScriptOnlyView } from './ScriptOnlyView';
+import { createScrollController } from './scrolling/createScrollController';
+import { MatchRevealer } from './scrolling/MatchRevealer';
+import { ReaderSheet } from './sheets/ReaderSheet';
+import { useOpenLink } from './useOpenLink';
+import { useTypographySettings } from './useTypographySettings';
+
+/**
+ * Shows one page view at the position of the tab entry `entry`. Give each page view its own instance. Bars cover the
+ * lowest `bottomInset` points, and `onScrollDirectionChange` takes 'up' or 'down' while the user scrolls.
+ */
+export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onScrollDirectionChange }) {
+  const { id: pageViewId, pageLoad, scrollPositions } = pageView;
+  const { page } = pageLoad;
+  const typography = useTypographySettings();
+  const openLink = useOpenLink(page.baseUrl);
+  const [sheet, setSheet] = useState(null);
+  const [scrollController] = useState(() => createScrollController(scrollPositions));
+  const { revealLine } = scrollController;
+  const reader = useMemo(
+    () => ({
+      pageViewId,
+      pageLoad,
+      page,
+      sidewaysOffsets: new Map(),
+      openLink,
+      openSheet: setSheet,
+      revealLine,
+    }),
+    [pageViewId, pageLoad, page, openLink, revealLine],
+  );
+
+  const header = (
+    <>
+      <View style={{ paddingHorizontal: typography.margin }}>
+        {notices}
+        {page.refreshUrl !== null && <RefreshNotice />}
+      </View>
+      {page.needsScripts && <ScriptOnlyView />}
+    </>
+  );
+
+  return (
+    <ReaderContext value={reader}>
+      <TypographyContext value={typography}>
+        {page.blocks.length === 0 ? (
+          <View style={[styles.fill, { marginBottom: bottomInset }]}>{header}</View>
+        ) : (
+          <ReaderList
+            pageView={pageView}
+            entry={entry}
+            header={header}
+            bottomInset={bottomInset}
+            scrollController={scrollController}
+            onScrollDirectionChange={onScrollDirectionChange}
+          />
+        )}
+        <MatchRevealer scrollController={scrollController} />
+        {sheet && <ReaderSheet sheet={sheet} isIncognito={isIncognito} onClose={() => setSheet(null)} />}
+      </TypographyContext>
+    </ReaderContext>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

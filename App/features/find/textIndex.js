@@ -1,0 +1,52 @@
+import { getPageText } from '../../page/getPageText';
+
+/**
+ * @typedef {object} TextIndex
+ * @property {string} text The folded text of every block, collapsed or not.
+ * @property {number[]} blockOffsets Where each block starts in `text`.
+ */
+
+const textIndexes = new WeakMap();
+
+/** Removes the differences that Find ignores. The result has the length of `text`, so offsets apply to both. */
+export function foldText(text) {
+  return (
+    text
+      // İ is the only character whose lower-case form is longer.
+      .replace(/[İı]/g, 'i')
+      .toLowerCase()
+      .replace(/ς/g, 'σ')
+      .replace(/[\u00a0\u202f]/g, ' ')
+      // Keyboards and pages disagree about straight and curly quotes.
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+  );
+}
+
+function getBlockText(block) {
+  return block.text || getPageText({ blocks: [block] }, { includeCollapsed: true });
+}
+
+/** A match may continue into the next chunk of a split paragraph or line of code, and into no other block. */
+function getSeparator(block, nextBlock) {
+  if (block.endsLine === false) return '';
+  return nextBlock?.isContinuation ? ' ' : '\n';
+}
+
+function buildTextIndex({ blocks }) {
+  const blockOffsets = [];
+  let offset = 0;
+  const texts = blocks.map((block, blockIndex) => {
+    const text = getBlockText(block) + getSeparator(block, blocks[blockIndex + 1]);
+    blockOffsets.push(offset);
+    offset += text.length;
+    return text;
+  });
+  return { text: foldText(texts.join('')), blockOffsets };
+}
+
+/** @returns {TextIndex} Built on first use, and kept as long as the page. */
+export function getTextIndex(page) {
+  if (!textIndexes.has(page)) textIndexes.set(page, buildTextIndex(page));
+  return textIndexes.get(page);
+}

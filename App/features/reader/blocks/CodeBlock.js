@@ -1,0 +1,100 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { getListingText } from '../../../page/getListingText';
+import { createStylesHook } from '../../../theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
+import { useReader, useTypography } from '../ReaderContext';
+import { RichText } from '../text/RichText';
+import { MONO_CHARACTER_WIDTH_EM } from '../typography';
+import { useCopyText } from '../useCopyText';
+import { SidewaysScroller } from './SidewaysScroller';
+import { useSidewaysOffset } from './useSidewaysOffset';
+
+const PADDING = 12;
+/** Longer lines wrap, because a view of many thousand points exceeds the GPU's texture size. */
+const MAX_COLUMN_COUNT = 300;
+/** A plain text document with longer lines is unwrapped prose or minified data, and wraps to the column. */
+const MAX_PLAIN_TEXT_COLUMN_COUNT = 200;
+
+/** The width includes room to scroll the first line clear of the copy button. */
+function useListingWidth({ columnCount }, format, viewportWidth) {
+  const { fontScale } = useTypography();
+  const isPlainText = useReader().pageLoad.format === 'text';
+  if (isPlainText && columnCount > MAX_PLAIN_TEXT_COLUMN_COUNT) return viewportWidth;
+  const characterWidth = format.fontSize * fontScale * MONO_CHARACTER_WIDTH_EM;
+  return Math.ceil(Math.min(columnCount, MAX_COLUMN_COUNT) * characterWidth) + PADDING + MIN_TOUCH_SIZE;
+}
+
+/** One chunk of a listing. Consecutive chunks join into one box. */
+export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, width }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { page, pageLoad, openSheet } = useReader();
+  const copyCode = useCopyText('code');
+  const { listing, chunkIndex } = block;
+  const isFirst = chunkIndex === 0;
+  const isLast = chunkIndex === listing.chunkCount - 1;
+  const contentWidth = useListingWidth(listing, format, width);
+  const { sharedOffset, revealX } = useSidewaysOffset({
+    groupId: listing.id,
+    viewportWidth: width,
+    contentWidth,
+  });
+
+  const lines = (
+    <View
+      style={[
+        styles.lines,
+        isFirst && styles.firstLines,
+        isLast && styles.lastLines,
+        contentWidth > width && { width: contentWidth },
+      ]}
+    >
+      <RichText
+        block={block}
+        blockIndex={blockIndex}
+        format={format}
+        onMatchLayout={revealX}
+        onLongPress={() => openSheet({ kind: 'code', text: getListingText(page, listing.id) })}
+      />
+    </View>
+  );
+  return (
+    <View style={[styles.chunk, isFirst && styles.firstChunk, isLast && styles.lastChunk]}>
+      {contentWidth > width ? (
+        <SidewaysScroller
+          key={listing.id}
+          sharedOffset={sharedOffset}
+          showsHorizontalScrollIndicator={isLast}
+        >
+          {lines}
+        </SidewaysScroller>
+      ) : (
+        lines
+      )}
+      {isFirst && pageLoad.format === 'html' && (
+        <IconButton
+          icon={Copy}
+          size={16}
+          color="textSecondary"
+          label={t('reader.code.copy')}
+          onPress={() => copyCode(getListingText(page, listing.id))}
+          style={styles.copyButton}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  chunk: { overflow: 'hidden', backgroundColor: colors.fill },
+  firstChunk: { borderTopLeftRadius: RADII.block, borderTopRightRadius: RADII.block },
+  lastChunk: { borderBottomLeftRadius: RADII.block, borderBottomRightRadius: RADII.block },
+  lines: { paddingHorizontal: PADDING },
+  firstLines: { paddingTop: PADDING },
+  lastLines: { paddingBottom: PADDING },
+  copyButton: { position: 'absolute', top: 0, right: 0, backgroundColor: colors.fill },
+}));

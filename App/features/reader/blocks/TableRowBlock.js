@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { createStylesHook } from '../../../theme/ThemeContext';
+import { useTypography } from '../ReaderContext';
+import { RichText } from '../text/RichText';
+import { MONO_CHARACTER_WIDTH_EM } from '../typography';
+import { getRowDirectionStyle } from './blockLayout';
+import { CELL_GAP, getColumnEdges } from './getColumnEdges';
+import { SidewaysScroller } from './SidewaysScroller';
+import { useSidewaysOffset } from './useSidewaysOffset';
+
+/** Wider than in prose, because cells hold more digits and capitals. */
+const CELL_CHARACTER_WIDTH_EM = 0.53;
+
+/** Returns where each cell starts in the row's text, which has one separator between cells. */
+function getTextOffsets(cells) {
+  const offsets = [0];
+  cells.forEach((cell, index) => offsets.push(offsets[index] + cell.text.length + 1));
+  return offsets;
+}
+
+export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, format, width }) {
+  const styles = useStyles();
+  const { fontScale, margin, columnWidth } = useTypography();
+  const { table, cells, direction } = block;
+  const characterWidthEm = format.familyId === 'mono' ? MONO_CHARACTER_WIDTH_EM : CELL_CHARACTER_WIDTH_EM;
+  const characterWidth = format.fontSize * fontScale * characterWidthEm;
+  const edges = getColumnEdges(table.columnWidths, { characterWidth, availableWidth: width });
+  const contentWidth = edges[edges.length - 1];
+  const { sharedOffset, revealX } = useSidewaysOffset({
+    groupId: table.id,
+    viewportWidth: width,
+    contentWidth,
+    direction,
+  });
+  const textOffsets = getTextOffsets(cells);
+
+  function renderCell(cell, cellIndex) {
+    const start = edges[cell.columnIndex];
+    const cellWidth = edges[cell.columnIndex + cell.columnSpan] - start - CELL_GAP;
+    const left = direction === 'rtl' ? contentWidth - start - cellWidth : start;
+    if (cell.text === '') return <View key={cellIndex} style={{ width: cellWidth }} />;
+    return (
+      <RichText
+        key={cellIndex}
+        block={block}
+        blockIndex={blockIndex}
+        content={cell}
+        textOffset={textOffsets[cellIndex]}
+        format={{ ...format, isBold: cell.isHeader || block.isHeader }}
+        onMatchLayout={(x) => revealX(left + x)}
+        style={{ width: cellWidth }}
+      />
+    );
+  }
+
+  const row = (
+    <View
+      style={[
+        styles.row,
+        block.isHeader && styles.headerRow,
+        getRowDirectionStyle(block),
+        { width: contentWidth },
+      ]}
+    >
+      {cells.map(renderCell)}
+    </View>
+  );
+  if (contentWidth <= Math.ceil(width)) return row;
+
+  // A wide table runs through the margins to the edge of the screen, which shows that it scrolls.
+  const overhang = width === columnWidth ? margin : 0;
+  return (
+    <SidewaysScroller
+      key={table.id}
+      sharedOffset={sharedOffset}
+      showsHorizontalScrollIndicator={block.rowIndex === table.rowCount - 1}
+      style={{ marginHorizontal: -overhang }}
+      contentContainerStyle={{ paddingHorizontal: overhang }}
+    >
+      {row}
+    </SidewaysScroller>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    alignItems: 'flex-start',
+    gap: CELL_GAP,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  headerRow: { alignItems: 'flex-end', borderColor: colors.textSecondary },
+}));

@@ -1,0 +1,85 @@
+import { Text } from 'react-native';
+import { useTheme } from '../../../theme/ThemeContext';
+import { useHighlights } from '../../find/useHighlights';
+import { useReader } from '../ReaderContext';
+import { InlineLink } from './InlineLink';
+import { locateCharacter } from './locateCharacter';
+import { splitText } from './splitText';
+import { getSegmentStyles, getTextStyle } from './textStyles';
+
+const MAX_UNDERLINED_LINK_SHARE = 0.8;
+
+/** Underlines pick links out of prose. Where nearly everything is a link, they are only noise. */
+function isProse({ text, runs }) {
+  const linkLength = runs.reduce(
+    (length, run) => (run.href === null ? length : length + run.end - run.start),
+    0,
+  );
+  return linkLength < text.length * MAX_UNDERLINED_LINK_SHARE;
+}
+
+function renderSegment(segment, appearance) {
+  const segmentStyles = getSegmentStyles(segment, appearance);
+  if (segmentStyles.length === 0) return segment.text;
+  return (
+    <Text key={segment.start} style={segmentStyles}>
+      {segment.text}
+    </Text>
+  );
+}
+
+function renderSpan(span, appearance) {
+  const children = span.segments.map((segment) => renderSegment(segment, appearance));
+  if (span.href === null) return children;
+  return (
+    <InlineLink key={span.segments[0].start} span={span}>
+      {children}
+    </InlineLink>
+  );
+}
+
+/**
+ * A block's text with its inline styles, links and Find highlights. A long press offers to copy it. To draw a part of
+ * the block, such as a cell, pass its `{ text, runs }` as `content` and its offset in the block's text as `textOffset`.
+ * `onMatchLayout` takes the x coordinate of Find's current match.
+ */
+export function RichText({
+  block,
+  blockIndex,
+  format,
+  content = block,
+  textOffset = 0,
+  onMatchLayout,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  const { openSheet, revealLine } = useReader();
+  const { text, runs } = content;
+  const highlights = useHighlights({ blockIndex, textOffset, length: text.length });
+  const currentHighlight = highlights.find(({ selectionId }) => selectionId !== null);
+  const appearance = { format, colors, underlinesLinks: isProse(content) };
+
+  function revealCurrentMatch({ nativeEvent: { lines } }) {
+    const { x, y } = locateCharacter(lines, currentHighlight.start);
+    revealLine(blockIndex, y);
+    onMatchLayout?.(x);
+  }
+
+  return (
+    <Text
+      // A mounted Text reports its lines only when they change, so each new current match remounts it.
+      key={currentHighlight?.selectionId}
+      onTextLayout={currentHighlight && revealCurrentMatch}
+      // Without a role, a Text that handles presses is announced as a link.
+      accessibilityRole={block.type === 'heading' ? 'header' : 'text'}
+      accessibilityLanguage={block.language ?? undefined}
+      suppressHighlighting
+      onLongPress={() => openSheet({ kind: 'text', text })}
+      style={[getTextStyle(format, colors, block.direction), style]}
+      {...textProps}
+    >
+      {splitText(text, runs, highlights).flatMap((span) => renderSpan(span, appearance))}
+    </Text>
+  );
+}
