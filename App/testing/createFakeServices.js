@@ -19,7 +19,7 @@ function createFakeEventSource() {
 
 function createFakeBackButton() {
   const { subscribe, listeners } = createFakeEventSource();
-  return { subscribe, press: () => [...listeners].pop()?.() };
+  return { subscribe, listeners, press: () => [...listeners].pop()?.() };
 }
 
 export function createFakeLinking({ initialUrl = null } = {}) {
