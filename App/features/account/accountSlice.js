@@ -1,3 +1,33 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-export const accountSlice = createSlice({ name: 'account', initialState: {}, reducers: {} });
+/**
+ * `session` is `{ id, userId, email }`, where `id` is local and new at each sign-in. `quota` is the server's last
+ * answer. The slice is persisted, so the session token stays out of it.
+ */
+const initialState = { session: null, quota: null };
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    startSession: {
+      prepare: ({ userId, email }) => ({ payload: { id: nanoid(), userId, email } }),
+      reducer: (state, { payload: session }) => ({ ...initialState, session }),
+    },
+    endSession: () => initialState,
+    setQuota(state, { payload: { limit, remaining, resetsAt } }) {
+      // Replies can arrive out of order, and within a period `remaining` only falls.
+      const isStale = resetsAt === state.quota?.resetsAt && remaining > state.quota.remaining;
+      if (!isStale || limit !== state.quota.limit) state.quota = { limit, remaining, resetsAt };
+    },
+  },
+  selectors: {
+    selectSession: (state) => state.session,
+    selectSessionId: (state) => state.session?.id ?? null,
+    selectIsSignedIn: (state) => state.session !== null,
+    selectQuota: (state) => state.quota,
+  },
+});
+
+export const { startSession, endSession, setQuota } = accountSlice.actions;
+export const { selectSession, selectSessionId, selectIsSignedIn, selectQuota } = accountSlice.selectors;

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useFormatters } from '../../i18n/useFormatters';
+import { createStylesHook } from '../../theme/ThemeContext';
+import { selectEntitlement } from '../subscription/subscriptionSlice';
+import { selectQuota } from './accountSlice';
+import { FigureCard } from './FigureCard';
+
+/** The media views that are left, and when that changes. */
+export function QuotaCard() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const quota = useSelector(selectQuota);
+  const entitlement = useSelector(selectEntitlement);
+  const label = t('account.quota.label');
+
+  if (entitlement?.plusActive) {
+    const note = t('subscription.paidUntil', { date: formatDate(entitlement.expiresAt) });
+    return <FigureCard label={label} figureKey="account.quota.unlimited" note={note} />;
+  }
+  if (quota === null) {
+    return <FigureCard label={label} figureKey="account.unknownFigure" note={t('account.quota.unknown')} />;
+  }
+  return (
+    <FigureCard
+      label={label}
+      figureKey="account.quota.remaining"
+      figureValues={{ count: quota.remaining, limit: quota.limit }}
+      note={t('account.quota.resetsOn', { date: formatDate(quota.resetsAt) })}
+    >
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * quota.remaining) / quota.limit}%` }]} />
+      </View>
+    </FigureCard>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: { marginTop: 4, marginBottom: 8, borderRadius: 3, backgroundColor: colors.border },
+  bar: { height: 6, borderRadius: 3, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,169 @@
+import {
+  completeSignIn,
+  getCodeInput,
+  getMessage,
+  pressButton,
+  signInAs,
+  submitEmail,
+} from '../accountSteps';
+import { test } from '../support/fixtures';
+
+const email = 'reader@example.com';
+const VIBES = ['sepia', 'newsprint', 'forest', 'terminal', 'midnight'];
+
+const showMessage = (device, key, values) => getMessage(device, key, values).first().scrollIntoViewIfNeeded();
+const closeScreen = ({ page, t }) =>
+  page.getByRole('button', { name: t('common.close'), exact: true }).click();
+const pressSubscribe = ({ page }) => page.getByRole('button', { name: /6[.,]99/ }).click();
+const pressNamed = ({ page }, name) => page.getByRole('button', { name }).click();
+
+async function signInWithoutToast(device, api, account) {
+  await signInAs(device, api, { email, ...account });
+  await getMessage(device, 'account.signedIn', { email }).waitFor({ state: 'hidden' });
+}
+
+test('sign-in', async ({ device, api, capture }) => {
+  await pressButton(device, 'settings.title');
+  await capture('account-settings-signed-out');
+  await pressButton(device, 'account.signInRow');
+  await capture('account-sign-in');
+  await submitEmail(device, 'reader@example');
+  await capture('account-sign-in-invalid');
+  await device.setOffline(true);
+  await submitEmail(device, email);
+  await showMessage(device, 'account.errors.offline');
+  await capture('account-sign-in-offline');
+  await device.setOffline(false);
+  await submitEmail(device, email);
+  await getCodeInput(device).fill('407');
+  await capture('account-code');
+
+  const wrongCode = (await api.readSignInCode(email)) === '000000' ? '111111' : '000000';
+  await getCodeInput(device).fill(wrongCode);
+  await showMessage(device, 'account.errors.code_incorrect');
+  await capture('account-code-wrong');
+  await api.stop();
+  await getCodeInput(device).fill('407215');
+  await showMessage(device, 'account.errors.unreachable');
+  await capture('account-code-unreachable');
+});
+
+test('account', async ({ device, api, capture }) => {
+  await signInWithoutToast(device, api, { usedViewCount: 12 });
+  await pressNamed(device, email);
+  await capture('account-free');
+  await pressButton(device, 'subscription.packs.title');
+  await capture('account-packs-free');
+  await pressButton(device, 'common.back');
+  await pressButton(device, 'account.signOut.action');
+  await capture('account-sign-out');
+  await device.pressBackButton();
+  await device.setOffline(true);
+  await showMessage(device, 'account.staleOffline');
+  await capture('account-offline');
+  await pressButton(device, 'account.deletion.action');
+  await pressButton(device, 'account.deletion.confirm');
+  await showMessage(device, 'account.errors.offline');
+  await capture('account-deletion-failed');
+});
+
+test('paywall', async ({ device, api, billing, capture }) => {
+  billing.setOutcome('unavailable');
+  await pressButton(device, 'settings.title');
+  await pressButton(device, 'premium.subscription');
+  await showMessage(device, 'subscription.storeUnavailable.title');
+  await capture('paywall-unavailable');
+  for (const documentId of ['terms', 'privacy']) {
+    await pressButton(device, `common.${documentId}`);
+    await capture(`paywall-${documentId}`);
+    await closeScreen(device);
+  }
+  await closeScreen(device);
+
+  billing.setOutcome('failed');
+  await pressButton(device, 'premium.subscription');
+  await capture('paywall-signed-out');
+  await pressButton(device, 'subscription.signInToSubscribe');
+  await completeSignIn(device, api, email);
+  await getMessage(device, 'account.signedIn', { email }).waitFor({ state: 'hidden' });
+  await capture('paywall');
+  await pressSubscribe(device);
+  await showMessage(device, 'account.errors.failed');
+  await capture('paywall-failed');
+
+  billing.setOutcome('succeeded');
+  await api.stop();
+  await pressSubscribe(device);
+  await showMessage(device, 'subscription.pending');
+  await capture('paywall-pending');
+  await api.start();
+  await showMessage(device, 'subscription.activeTagline');
+  await capture('paywall-subscribed');
+});
+
+test('plus', async ({ device, page, t, api, capture }) => {
+  await signInWithoutToast(device, api, { plan: 'quarterly' });
+  await pressButton(device, 'premium.pages.title');
+  await page.getByRole('textbox', { name: t('premium.pages.homeUrl') }).fill('almanac.example');
+  await page.getByRole('textbox', { name: t('premium.pages.newTabUrl') }).fill('morning news');
+  await pressButton(device, 'common.save');
+  await capture('plus-pages');
+  await page.getByRole('textbox', { name: t('premium.pages.newTabUrl') }).fill('');
+  await pressButton(device, 'common.save');
+
+  await pressButton(device, 'premium.extraFonts');
+  await capture('plus-fonts');
+  for (const vibe of VIBES) {
+    await page.getByRole('radio', { name: t(`premium.vibes.${vibe}`) }).click();
+    await capture(`plus-vibe-${vibe}`);
+  }
+  await page.getByRole('switch', { name: t('premium.spaceTheme') }).click();
+  await closeScreen(device);
+  await capture('plus-space-settings');
+  await pressNamed(device, email);
+  await capture('plus-space-account');
+  await pressButton(device, 'subscription.packs.title');
+  await pressButton(device, 'subscription.packs.buy', { size: 1000 });
+  await showMessage(device, 'subscription.packs.credited', { size: 1000 });
+  await capture('plus-space-packs');
+});
+
+test('media', async ({ device, page, api, site, capture }) => {
+  await signInWithoutToast(device, api, {});
+  await pressButton(device, 'common.back');
+  await device.openAddress(`${site.url}/media`);
+  await showMessage(device, 'media.actions.load');
+  await capture('media-placeholders');
+
+  const imageRequest = new Promise((resolve) => page.route('**/dusk.png', resolve));
+  await pressNamed(device, 'A picture that is missing');
+  await pressNamed(device, 'The harbour at dusk');
+  await showMessage(device, 'media.errors.download');
+  await capture('media-loading-and-failed');
+  await (await imageRequest).continue();
+  await capture('media-image');
+
+  await pressNamed(device, 'The harbour bell');
+  await page.locator('video').waitFor();
+  await capture('media-audio');
+  await closeScreen(device);
+  await page.route('**/waves.mp4', (route) => route.abort());
+  await pressNamed(device, 'A boat riding the swell');
+  await showMessage(device, 'media.playerErrors.video');
+  await capture('media-video-failed');
+  await page.unroute('**/waves.mp4');
+  await pressButton(device, 'common.retry');
+  await capture('media-video');
+});
+
+for (const [name, hasFill] of Object.entries({ ad: true, promotion: false })) {
+  test(`banner ${name}`, async ({ device, page, t, ads, capture }) => {
+    ads.setHasFill(hasFill);
+    await device.openAddress('almanac.example/article');
+    await page.getByText('Stand on the same beach').waitFor();
+    await page.getByRole('button', { name: t('menu.title'), exact: true }).click();
+    await page.getByRole('button', { name: t('settings.title'), exact: true }).click();
+    await page.getByTestId('banner-slot').getByRole('button').waitFor();
+    await capture(`banner-${name}`);
+  });
+}
