@@ -13,6 +13,9 @@ import { hideRow, selectHiddenIds, unhideRow } from './undoableDeletionsSlice';
 
 const UNSYNCED_TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 
+// The toast starts its own timer only once it has rendered, and its Undo must work until it hides.
+const COMMIT_DELAY_MS = UNDO_TIMEOUT_MS + 500;
+
 export function tombstoneBookmarks(ids) {
   return (dispatch, getState) => {
     const rows = ids.map((id) => selectRow(getState(), BOOKMARKS, id)).filter((row) => row && !row.deleted);
@@ -49,7 +52,7 @@ function commitDeletion(schema, id) {
 export function deleteRowWithUndo(schema, id) {
   return (dispatch) => {
     dispatch(hideRow({ tableName: schema.name, id }));
-    const commitTimer = setTimeout(() => dispatch(commitDeletion(schema, id)), UNDO_TIMEOUT_MS);
+    const commitTimer = setTimeout(() => dispatch(commitDeletion(schema, id)), COMMIT_DELAY_MS);
     return function undoDeletion() {
       clearTimeout(commitTimer);
       dispatch(unhideRow({ tableName: schema.name, id }));

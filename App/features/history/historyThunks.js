@@ -1,31 +1,23 @@
 import { v4 as createUuid } from 'uuid';
 import { createTimestamp } from '../../store/replicaSlice';
 import { flushStorage, loadHistory, removeCorruptValues } from '../../store/storageThunks';
-import { filterRows } from '../../store/tables/partitions';
 import { HISTORY_CLEARS, HISTORY_ENTRIES } from '../../store/tables/tableSchemas';
-import { insertRows, removeRows, selectPartitions } from '../../store/tables/tablesSlice';
+import { insertRows, removeRows } from '../../store/tables/tablesSlice';
 import { clearNavigationData } from '../tabs/tabThunks';
 import { selectHistory } from './historySelectors';
-import { getDayStart } from './localDay';
 import { searchHistory } from './searchHistory';
+import { findEntriesInRange, getRangeStart } from './timeRanges';
 
-const HOUR_MS = 60 * 60 * 1000;
-
-function getRangeStart(range, timeMs) {
-  if (range === 'all') return 0;
-  return Math.max(0, range === 'today' ? getDayStart(timeMs) : timeMs - HOUR_MS);
-}
-
-/** Removes the loaded entries with `startAt <= visitedAt <= endAt`, and leaves no tombstones. */
-export function removeEntriesInRange({ startAt, endAt }) {
+/** Removes the loaded entries of `{ startAt, endAt }`, and leaves no tombstones. */
+export function removeEntriesInRange(timeRange) {
   return (dispatch, getState) => {
-    const [firstDay, lastDay] = [startAt, endAt].map((visitedAt) => HISTORY_ENTRIES.getGroup({ visitedAt }));
-    const partitions = selectPartitions(getState(), HISTORY_ENTRIES).filter(
-      ({ group }) => group >= firstDay && group <= lastDay,
+    const entries = findEntriesInRange(selectHistory(getState()), timeRange);
+    dispatch(
+      removeRows(
+        HISTORY_ENTRIES,
+        entries.map((entry) => entry.id),
+      ),
     );
-    const isInRange = ({ visitedAt }) => visitedAt >= startAt && visitedAt <= endAt;
-    const ids = filterRows(partitions, isInRange).map((entry) => entry.id);
-    dispatch(removeRows(HISTORY_ENTRIES, ids));
   };
 }
 

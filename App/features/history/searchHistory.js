@@ -1,6 +1,8 @@
 import { parseSearchTerms, searchRows } from '../../store/tables/searchRows';
 import { collectWholeDays } from './collectWholeDays';
 
+export const FIRST_PAGE_ENTRY_COUNT = 100;
+
 /** Returns entries that match `terms`, in no order. They include the newest `minEntryCount` matches. */
 export function findRecentMatches({ partitionsNewestFirst, hiddenIds }, terms, minEntryCount) {
   return collectWholeDays(partitionsNewestFirst, minEntryCount, (partition) =>
