@@ -1,47 +1,31 @@
-// Bundles index.js for both platforms as Hermes bytecode, prints the sizes, and fails if development code is inside.
-const { execFileSync } = require('node:child_process');
+// Builds the release bundles and prints their sizes. Fails on development code or an unlisted license.
 const fs = require('node:fs');
-const path = require('node:path');
+const { exportRelease } = require('./exportRelease');
+const { LICENSES_PATH, formatLicenses } = require('./formatLicenses');
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/release');
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|e2e|bench|App\/(.+\/)?testing)\//;
 
-const readJson = (fileName) => JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
+const formatSize = (byteCount) => `${(byteCount / 1e6).toFixed(2)} MB`;
 
-function formatTotalSize(fileNames) {
-  const sizes = fileNames.map((fileName) => fs.statSync(path.join(OUTPUT_DIRECTORY, fileName)).size);
-  return `${(sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(2)} MB`;
+function printSizes({ platform, bytecodeSize, fontSizes }) {
+  const totalFontSize = fontSizes.reduce((sum, size) => sum + size, 0);
+  console.log(
+    `${platform}: bytecode ${formatSize(bytecodeSize)}, ${fontSizes.length} fonts ${formatSize(totalFontSize)}`,
+  );
 }
 
-function exportBundles() {
-  const expoArguments = [
-    'export',
-    '--platform=ios',
-    '--platform=android',
-    '--source-maps',
-    `--output-dir=${OUTPUT_DIRECTORY}`,
-  ];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-    cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
-function checkModules(bundleFileName) {
-  const { sources } = readJson(`${bundleFileName}.map`);
+function checkModules({ platform, modulePaths }) {
   // The pattern would match nothing if Expo changed the form of these paths.
-  if (!sources.includes('/App/App.js')) throw new Error(`${bundleFileName}.map does not list /App/App.js`);
-  const developmentModules = sources.filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source));
-  if (developmentModules.length > 0) {
-    throw new Error(`${bundleFileName} contains development modules: ${developmentModules.join(', ')}`);
+  if (!modulePaths.includes('/App/App.js')) throw new Error(`the ${platform} source map lacks /App/App.js`);
+  const developmentPaths = modulePaths.filter((modulePath) => DEVELOPMENT_MODULE_PATTERN.test(modulePath));
+  if (developmentPaths.length > 0) {
+    throw new Error(`the ${platform} bundle contains development modules: ${developmentPaths.join(', ')}`);
   }
 }
 
-exportBundles();
-for (const [platform, { bundle, assets }] of Object.entries(readJson('metadata.json').fileMetadata)) {
-  checkModules(bundle);
-  const fontFileNames = assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path);
-  const fontSummary = `${fontFileNames.length} fonts ${formatTotalSize(fontFileNames)}`;
-  console.log(`${platform}: bytecode ${formatTotalSize([bundle])}, ${fontSummary}`);
+const bundles = exportRelease();
+bundles.forEach(printSizes);
+bundles.forEach(checkModules);
+if (fs.readFileSync(LICENSES_PATH, 'utf8') !== formatLicenses(bundles)) {
+  throw new Error(`${LICENSES_PATH} is stale: run npm run generate:licenses`);
 }
