@@ -23,9 +23,17 @@ const PROSE_CHARACTER_WIDTH_EM = 0.47;
 const MIN_MARGIN = 8;
 const MAX_PHONE_MARGIN = 56;
 
+const FORMAT_OPTIONS = {
+  paragraph: { leading: 1.55 },
+  summary: { leading: 1.35, isBold: true },
+  caption: { scale: 0.85, leading: 1.4, color: 'textSecondary' },
+  tableRow: { scale: 0.88, leading: 1.4 },
+  code: { scale: 0.8, leading: 1.55, familyId: 'mono' },
+};
 const HEADING_SCALES = [1.75, 1.3, 1.15, 1, 1, 1];
 const MIN_HEADING_LINE_WIDTH_EM = 9;
 const MAX_HEADLINE_LENGTH = 160;
+const CJK_EXTRA_LEADING = 0.2;
 const CJK_LANGUAGE = /^(zh|ja)\b/i;
 const CJK_TEXT = /[\u3040-\u30ff\u4e00-\u9fff]{8}/;
 
@@ -72,31 +80,18 @@ export function createTextFormat({ familyId, textSize }, { scale = 1, leading, .
   };
 }
 
+function getFormatOptions(block, typography) {
+  if (block.type !== 'heading') return FORMAT_OPTIONS[block.type] ?? FORMAT_OPTIONS.paragraph;
+  const scale = getHeadingScale(block, typography);
+  return { scale, leading: scale > 1 ? 1.2 : 1.35, isBold: true };
+}
+
 /** @returns {TextFormat} */
 export function getTextFormat(block, typography) {
-  const extraLeading = isCjk(block) ? 0.2 : 0;
-  switch (block.type) {
-    case 'heading': {
-      const scale = getHeadingScale(block, typography);
-      return createTextFormat(typography, {
-        scale,
-        leading: (scale > 1 ? 1.2 : 1.35) + extraLeading,
-        isBold: true,
-      });
-    }
-    case 'summary':
-      return createTextFormat(typography, { leading: 1.35 + extraLeading, isBold: true });
-    case 'caption':
-      return createTextFormat(typography, {
-        scale: 0.85,
-        leading: 1.4 + extraLeading,
-        color: 'textSecondary',
-      });
-    case 'tableRow':
-      return createTextFormat(typography, { scale: 0.88, leading: 1.4 + extraLeading });
-    case 'code':
-      return createTextFormat(typography, { scale: 0.8, leading: 1.55, familyId: 'mono' });
-    default:
-      return createTextFormat(typography, { leading: 1.55 + extraLeading });
-  }
+  const options = getFormatOptions(block, typography);
+  const hasCjkText = block.type !== 'code' && isCjk(block);
+  // The bundled fonts lack these scripts, and a fallback font would lose the bold and italic faces.
+  const familyId = hasCjkText || block.direction === 'rtl' ? 'system' : typography.familyId;
+  const leading = options.leading + (hasCjkText ? CJK_EXTRA_LEADING : 0);
+  return createTextFormat(typography, { familyId, ...options, leading });
 }

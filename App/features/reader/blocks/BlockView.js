@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SEARCH_BLOCK_COMPONENTS } from '../../search/duckDuckGoResults/searchBlockComponents';
 import { FormBlock } from '../forms/FormBlock';
-import { useTypography } from '../ReaderContext';
+import { useReader, useTypography } from '../ReaderContext';
 import { getTextFormat } from '../typography';
 import { BlockGutter } from './BlockGutter';
 import { getIndentWidth, getRowDirectionStyle, getSpaceAbove, QUOTE_INDENT } from './blockLayout';
@@ -33,7 +33,9 @@ export function BlockView({ row }) {
   const { block, blockIndex, previousBlock } = row;
   const typography = useTypography();
   const format = useMemo(() => getTextFormat(block, typography), [block, typography]);
-  const BlockComponent = BLOCK_COMPONENTS[block.type];
+  // A plain text document is read from end to end, so its lines wrap as they do in other browsers.
+  const isPlainText = useReader().pageLoad.format === 'text';
+  const BlockComponent = isPlainText ? ParagraphBlock : BLOCK_COMPONENTS[block.type];
   const spaceAbove = Math.round(getSpaceAbove(block, previousBlock) * typography.em);
   const gutterWidth = getIndentWidth(block.indentDepth, typography) + block.quoteDepth * QUOTE_INDENT;
   return (

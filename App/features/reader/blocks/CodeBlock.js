@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { getListingText } from '../../../page/getListingText';
 import { createStylesHook } from '../../../theme/ThemeContext';
@@ -16,14 +17,9 @@ import { useSidewaysOffset } from './useSidewaysOffset';
 const PADDING = 12;
 /** Longer lines wrap, because a view of many thousand points exceeds the GPU's texture size. */
 const MAX_COLUMN_COUNT = 300;
-/** A plain text document with longer lines is unwrapped prose or minified data, and wraps to the column. */
-const MAX_PLAIN_TEXT_COLUMN_COUNT = 200;
 
 /** The width includes room to scroll the first line clear of the copy button. */
-function useListingWidth({ columnCount }, format, viewportWidth) {
-  const { fontScale } = useTypography();
-  const isPlainText = useReader().pageLoad.format === 'text';
-  if (isPlainText && columnCount > MAX_PLAIN_TEXT_COLUMN_COUNT) return viewportWidth;
+function getListingWidth({ columnCount }, format, { fontScale }) {
   const characterWidth = format.fontSize * fontScale * MONO_CHARACTER_WIDTH_EM;
   return Math.ceil(Math.min(columnCount, MAX_COLUMN_COUNT) * characterWidth) + PADDING + MIN_TOUCH_SIZE;
 }
@@ -32,12 +28,12 @@ function useListingWidth({ columnCount }, format, viewportWidth) {
 export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, width }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { page, pageLoad, openSheet } = useReader();
+  const { page, openSheet } = useReader();
   const copyCode = useCopyText('code');
   const { listing, chunkIndex } = block;
   const isFirst = chunkIndex === 0;
   const isLast = chunkIndex === listing.chunkCount - 1;
-  const contentWidth = useListingWidth(listing, format, width);
+  const contentWidth = getListingWidth(listing, format, useTypography());
   const { sharedOffset, revealX } = useSidewaysOffset({
     groupId: listing.id,
     viewportWidth: width,
@@ -75,15 +71,17 @@ export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, wi
       ) : (
         lines
       )}
-      {isFirst && pageLoad.format === 'html' && (
+      {isFirst && (
         <IconButton
-          icon={Copy}
-          size={16}
-          color="textSecondary"
           label={t('reader.code.copy')}
           onPress={() => copyCode(getListingText(page, listing.id))}
           style={styles.copyButton}
-        />
+          pressedStyle={styles.copyButtonPressed}
+        >
+          <View style={styles.copyIcon}>
+            <Icon icon={Copy} size={16} color="textSecondary" />
+          </View>
+        </IconButton>
       )}
     </View>
   );
@@ -96,5 +94,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   lines: { paddingHorizontal: PADDING },
   firstLines: { paddingTop: PADDING },
   lastLines: { paddingBottom: PADDING },
-  copyButton: { position: 'absolute', top: 0, right: 0, backgroundColor: colors.fill },
+  copyButton: { position: 'absolute', top: 0, right: 0 },
+  copyButtonPressed: { transform: [{ scale: 0.8 }] },
+  // Covers the first line only.
+  copyIcon: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 3, backgroundColor: colors.fill },
 }));

@@ -1,16 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../../theme/ThemeContext';
-import { useTypography } from '../ReaderContext';
+import { useReader, useTypography } from '../ReaderContext';
 import { RichText } from '../text/RichText';
-import { MONO_CHARACTER_WIDTH_EM } from '../typography';
 import { getRowDirectionStyle } from './blockLayout';
 import { CELL_GAP, getColumnEdges } from './getColumnEdges';
+import { measureColumns } from './measureColumns';
 import { SidewaysScroller } from './SidewaysScroller';
 import { useSidewaysOffset } from './useSidewaysOffset';
-
-/** Wider than in prose, because cells hold more digits and capitals. */
-const CELL_CHARACTER_WIDTH_EM = 0.53;
 
 /** Returns where each cell starts in the row's text, which has one separator between cells. */
 function getTextOffsets(cells) {
@@ -23,10 +20,9 @@ export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, fo
   const styles = useStyles();
   const { fontScale, margin, columnWidth } = useTypography();
   const { table, cells, direction } = block;
-  const characterWidthEm = format.familyId === 'mono' ? MONO_CHARACTER_WIDTH_EM : CELL_CHARACTER_WIDTH_EM;
-  const characterWidth = format.fontSize * fontScale * characterWidthEm;
-  const edges = getColumnEdges(table.columnWidths, { characterWidth, availableWidth: width });
-  const contentWidth = edges[edges.length - 1];
+  const columnSizes = measureColumns(useReader().page.blocks, blockIndex);
+  const edges = getColumnEdges(columnSizes, { em: format.fontSize * fontScale, availableWidth: width });
+  const contentWidth = edges[edges.length - 1] - CELL_GAP;
   const { sharedOffset, revealX } = useSidewaysOffset({
     groupId: table.id,
     viewportWidth: width,

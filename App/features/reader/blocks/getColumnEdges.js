@@ -1,39 +1,35 @@
 export const CELL_GAP = 14;
 
-/** A column that wraps keeps at least this many characters on a line. */
-const MIN_WRAPPED_COLUMN_WIDTH = 12;
 /** In a table that scrolls, each column leaves room to see that another follows. */
 const MAX_COLUMN_VIEWPORT_SHARE = 0.62;
 
 const sumWidths = (widths) => widths.reduce((total, width) => total + width, 0);
 
-function fitColumns(columnWidths, characterWidth, availableWidth) {
-  // The extra character allows for short cells of wide letters, and for bold headers.
-  const toPoints = (characterCount) => (characterCount + 1) * characterWidth + CELL_GAP;
-  const fullWidths = columnWidths.map(toPoints);
-  const fullTotal = sumWidths(fullWidths);
-  if (fullTotal <= availableWidth) return fullWidths.map((width) => (width * availableWidth) / fullTotal);
-
-  const minWidths = columnWidths.map((width) => toPoints(Math.min(width, MIN_WRAPPED_COLUMN_WIDTH)));
+function fitColumns(minWidths, maxWidths, availableWidth) {
   const minTotal = sumWidths(minWidths);
+  const maxTotal = sumWidths(maxWidths);
+  if (maxTotal <= availableWidth) return maxWidths.map((width) => (width * availableWidth) / maxTotal);
   if (minTotal > availableWidth) {
-    const maxWidth = availableWidth * MAX_COLUMN_VIEWPORT_SHARE;
-    return fullWidths.map((width, index) => Math.max(minWidths[index], Math.min(width, maxWidth)));
+    const widthLimit = availableWidth * MAX_COLUMN_VIEWPORT_SHARE;
+    return minWidths.map((width, index) => Math.max(width, Math.min(maxWidths[index], widthLimit)));
   }
-  const growthShare = (availableWidth - minTotal) / (fullTotal - minTotal);
-  return minWidths.map((width, index) => width + (fullWidths[index] - width) * growthShare);
+  const growthShare = (availableWidth - minTotal) / (maxTotal - minTotal);
+  return minWidths.map((width, index) => width + (maxWidths[index] - width) * growthShare);
 }
 
 /**
- * Returns the x coordinate of each column's edge, from 0 to the table's width. A table fills `availableWidth` if
- * wrapping its widest columns makes it fit, and is wider otherwise.
+ * Returns the x coordinate at which each column starts, and then that of the table's end plus one `CELL_GAP`. A table
+ * fills `availableWidth` if wrapping its widest columns makes it fit, and is wider otherwise.
  *
- * @param {number[]} columnWidths In characters.
+ * @param {import('./measureColumns').ColumnSize[]} columnSizes
  */
-export function getColumnEdges(columnWidths, { characterWidth, availableWidth }) {
-  const edges = [0];
-  fitColumns(columnWidths, characterWidth, availableWidth).forEach((width, index) =>
-    edges.push(edges[index] + width),
+export function getColumnEdges(columnSizes, { em, availableWidth }) {
+  const widths = fitColumns(
+    columnSizes.map(({ min }) => min * em + CELL_GAP),
+    columnSizes.map(({ max }) => max * em + CELL_GAP),
+    availableWidth + CELL_GAP,
   );
+  const edges = [0];
+  widths.forEach((width, index) => edges.push(edges[index] + width));
   return edges.map((edge) => Math.round(edge));
 }

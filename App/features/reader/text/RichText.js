@@ -9,13 +9,15 @@ import { getSegmentStyles, getTextStyle } from './textStyles';
 
 const MAX_UNDERLINED_LINK_SHARE = 0.8;
 
-/** Underlines pick links out of prose. Where nearly everything is a link, they are only noise. */
-function isProse({ text, runs }) {
-  const linkLength = runs.reduce(
-    (length, run) => (run.href === null ? length : length + run.end - run.start),
-    0,
+/** Underlines pick links out of prose and set neighbors apart. A heading or a lone link needs only its color. */
+function needsUnderlines(block, { text, runs }) {
+  const linkRuns = runs.filter(({ href }) => href !== null);
+  if (block.type === 'heading' || linkRuns.length === 0) return false;
+  const linkLength = linkRuns.reduce((length, { start, end }) => length + end - start, 0);
+  return (
+    linkLength < text.length * MAX_UNDERLINED_LINK_SHARE ||
+    linkRuns.some(({ href }) => href !== linkRuns[0].href)
   );
-  return linkLength < text.length * MAX_UNDERLINED_LINK_SHARE;
 }
 
 function renderSegment(segment, appearance) {
@@ -58,7 +60,7 @@ export function RichText({
   const { text, runs } = content;
   const highlights = useHighlights({ blockIndex, textOffset, length: text.length });
   const currentHighlight = highlights.find(({ selectionId }) => selectionId !== null);
-  const appearance = { format, colors, underlinesLinks: isProse(content) };
+  const appearance = { format, colors, underlinesLinks: needsUnderlines(block, content) };
 
   function revealCurrentMatch({ nativeEvent: { lines } }) {
     const { x, y } = locateCharacter(lines, currentHighlight.start);

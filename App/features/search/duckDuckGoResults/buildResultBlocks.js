@@ -58,9 +58,12 @@ function unwrapLink(href, pageUrl) {
   return pathname === '/l/' && searchParams.has('uddg') ? normalizeWebUrl(searchParams.get('uddg')) : url;
 }
 
+function readBlocks(element) {
+  return element ? buildBlocks({ root: element, links: [] }).blocks : [];
+}
+
 function readSnippet(resultElement) {
-  const element = findByClass(resultElement, 'result__snippet');
-  const [block] = element ? buildBlocks(element).blocks : [];
+  const [block] = readBlocks(findByClass(resultElement, 'result__snippet'));
   // The whole result is one link.
   return { text: block?.text ?? '', runs: block?.runs.map((run) => ({ ...run, href: null })) ?? [] };
 }
@@ -86,7 +89,7 @@ function readResult(element, pageUrl) {
 function readHints(root, pageUrl) {
   const unwrapRun = (run) => ({ ...run, href: run.href && unwrapLink(run.href, pageUrl) });
   return [findById(root, 'did_you_mean'), findByClass(root, 'zci')]
-    .flatMap((element) => (element ? buildBlocks(element).blocks : []))
+    .flatMap(readBlocks)
     .filter((block) => block.type === 'heading' || block.type === 'paragraph')
     .map((block) => ({ ...block, runs: block.runs.map(unwrapRun) }));
 }
