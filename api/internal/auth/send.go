@@ -23,7 +23,7 @@ const (
 
 	// No work factor protects a million possible codes from an offline search. The pepper does, so the cost is low
 	// enough that unauthenticated requests cannot exhaust the CPU.
-	codeHashCost = 6
+	codeHashCost = bcrypt.MinCost
 
 	sendRecordTimeout = 5 * time.Second
 )

@@ -25,6 +25,9 @@ const (
 	startTimeMs int64 = 1_800_000_000_000
 )
 
+// fixtureSemaphore keeps the tests within PostgreSQL's default max_connections, whatever the CPU count.
+var fixtureSemaphore = make(chan struct{}, 4)
+
 // fixture is one test's database, SMTP server, fake clock and log, which its replicas share.
 type fixture struct {
 	*testenv.Environment
@@ -42,8 +45,13 @@ type replica struct {
 	shutDown func()
 }
 
+// newFixture also marks t as parallel, since fixtures share nothing.
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
+	t.Parallel()
+	fixtureSemaphore <- struct{}{}
+	t.Cleanup(func() { <-fixtureSemaphore })
+
 	environment, err := testenv.NewEnvironment(t.Context())
 	requireNoError(t, err)
 	t.Cleanup(func() { requireNoError(t, environment.Close()) })

@@ -62,7 +62,7 @@ func NewService(pool *pgxpool.Pool, now func() time.Time) *Service {
 func (s *Service) GetQuota(ctx context.Context, session auth.Session) (Quota, error) {
 	periodStart := s.getPeriodStart(session)
 	usedCount, _, err := s.readUsage(ctx, session.UserID, periodStart, nil)
-	if err != nil {
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return Quota{}, fmt.Errorf("get quota for user_id=%s: %w", session.UserID, err)
 	}
 	return newQuota(session, periodStart, usedCount), nil
@@ -94,6 +94,10 @@ func (s *Service) chargeView(
 		return usedCount, err
 	}
 	usedCount, isKeyCharged, err := s.readUsage(ctx, userID, periodStart, keyHash)
+	if errors.Is(err, pgx.ErrNoRows) {
+		// The row that refused the charge is gone, so the account was deleted between the two statements.
+		return 0, auth.ErrUnauthorized
+	}
 	if err != nil {
 		return 0, err
 	}
@@ -103,6 +107,7 @@ func (s *Service) chargeView(
 	return usedCount, nil
 }
 
+// readUsage returns pgx.ErrNoRows for an account that was never charged.
 func (s *Service) readUsage(
 	ctx context.Context, userID uuid.UUID, periodStart time.Time, keyHash *uuid.UUID,
 ) (usedCount int, isKeyCharged bool, err error) {
@@ -111,9 +116,6 @@ func (s *Service) readUsage(
 		FROM media_quotas WHERE user_id = $1`,
 		userID, periodStart, keyHash,
 	).Scan(&usedCount, &isKeyCharged)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return 0, false, nil
-	}
 	return usedCount, isKeyCharged, err
 }
 

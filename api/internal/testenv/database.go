@@ -23,11 +23,20 @@ type Database struct {
 	name      string
 }
 
-// CreateDatabase creates an empty database with a random name.
-func CreateDatabase(ctx context.Context) (Database, error) {
+// GetServerURL returns DATABASE_URL, or its development default.
+func GetServerURL() (*url.URL, error) {
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	if err != nil {
-		return Database{}, errors.New("DATABASE_URL must be a valid postgres:// URL")
+		return nil, errors.New("DATABASE_URL must be a valid postgres:// URL")
+	}
+	return serverURL, nil
+}
+
+// createDatabase creates an empty database with a random name.
+func createDatabase(ctx context.Context) (Database, error) {
+	serverURL, err := GetServerURL()
+	if err != nil {
+		return Database{}, err
 	}
 	database := Database{serverURL: *serverURL, name: "pilcrow_test_" + strings.ToLower(rand.Text())}
 	return database, database.execMaintenance(ctx, "CREATE DATABASE "+database.name)
@@ -38,8 +47,7 @@ func (d Database) URL() string {
 	return d.buildURL(d.name)
 }
 
-// Drop deletes the database.
-func (d Database) Drop(ctx context.Context) error {
+func (d Database) drop(ctx context.Context) error {
 	return d.execMaintenance(ctx, "DROP DATABASE "+d.name)
 }
 

@@ -30,11 +30,11 @@ func NewEnvironment(ctx context.Context) (*Environment, error) {
 	if err != nil {
 		return nil, err
 	}
-	inbox, err := StartInbox()
+	inbox, err := StartInbox(InboxOptions{})
 	if err != nil {
 		return nil, err
 	}
-	database, err := CreateDatabase(ctx)
+	database, err := createDatabase(ctx)
 	if err != nil {
 		return nil, errors.Join(err, inbox.Close())
 	}
@@ -63,5 +63,5 @@ func (e *Environment) SignReceipt(claims map[string]any) (string, error) {
 
 // Close stops the inbox and drops the database, which must have no connections left.
 func (e *Environment) Close() error {
-	return errors.Join(e.Inbox.Close(), e.Database.Drop(context.Background()))
+	return errors.Join(e.Inbox.Close(), e.Database.drop(context.Background()))
 }

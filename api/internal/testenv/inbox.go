@@ -1,6 +1,7 @@
 package testenv
 
 import (
+	"crypto/tls"
 	"fmt"
 	"io"
 	"mime"
@@ -11,6 +12,7 @@ import (
 	"sync"
 	"sync/atomic"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 )
 
@@ -24,7 +26,15 @@ type Mail struct {
 	Code string
 }
 
-// Inbox is an SMTP server on loopback, without TLS, that keeps what it receives.
+// InboxOptions secures an Inbox. The zero value offers no TLS and requires no password.
+type InboxOptions struct {
+	// TLSConfig enables STARTTLS, or TLS from the first byte with ImplicitTLS.
+	TLSConfig   *tls.Config
+	ImplicitTLS bool
+	Password    string
+}
+
+// Inbox is an SMTP server on loopback that keeps what it receives.
 type Inbox struct {
 	// URL is the value for SMTP_URL.
 	URL string
@@ -37,15 +47,20 @@ type Inbox struct {
 }
 
 // StartInbox listens on a free port.
-func StartInbox() (*Inbox, error) {
+func StartInbox(options InboxOptions) (*Inbox, error) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	if err != nil {
 		return nil, fmt.Errorf("listen for SMTP: %w", err)
 	}
-	inbox := &Inbox{URL: "smtp://" + listener.Addr().String(), listener: listener, mailsByRecipient: map[string][]Mail{}}
+	scheme := "smtp://"
+	if options.ImplicitTLS {
+		scheme, listener = "smtps://", tls.NewListener(listener, options.TLSConfig)
+	}
+	inbox := &Inbox{URL: scheme + listener.Addr().String(), listener: listener, mailsByRecipient: map[string][]Mail{}}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{inbox: inbox}, nil
+		return &smtpSession{inbox: inbox, expectedPassword: options.Password}, nil
 	}))
+	server.TLSConfig = options.TLSConfig
 	go server.Serve(listener)
 	return inbox, nil
 }
@@ -74,13 +89,29 @@ func (i *Inbox) GetLatestMail(recipient string) Mail {
 }
 
 type smtpSession struct {
-	inbox     *Inbox
-	recipient string
+	inbox            *Inbox
+	recipient        string
+	password         string
+	expectedPassword string
 }
 
-func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (s *smtpSession) Reset()                               {}
-func (s *smtpSession) Logout() error                        { return nil }
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+func (s *smtpSession) Reset()                   {}
+func (s *smtpSession) Logout() error            { return nil }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, _, password string) error {
+		s.password = password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.password != s.expectedPassword {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if s.inbox.IsRejecting.Load() {
