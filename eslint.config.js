@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', '**/testing/**', 'jest.setup.js'];
+const TEST_FILES = ['**/*.test{,.ios,.android}.js', '**/testing/**'];
 
 const LAYER_ZONES = [
   {
