@@ -33,3 +33,9 @@ export async function signInAs(device, api, account) {
   await completeSignIn(device, api, account.email);
   return session;
 }
+
+/** Opens a sample page whose media the Reader folds into one gallery, and expands it. */
+export async function openGallery(device, url) {
+  await device.openAddress(url);
+  await device.page.locator('[aria-expanded="false"]').click();
+}

@@ -1,4 +1,4 @@
-import { completeSignIn, pressButton, signInAs } from './accountSteps';
+import { completeSignIn, openGallery, pressButton, signInAs } from './accountSteps';
 import { expect, test } from './support/fixtures';
 
 const email = 'reader@example.com';
@@ -9,7 +9,7 @@ const getImage = (page, title) => page.getByRole('img', { name: title }).last();
 async function openPageAs(device, api, account, url) {
   const session = await signInAs(device, api, { email, ...account });
   await pressButton(device, 'common.back');
-  await device.openAddress(url);
+  await openGallery(device, url);
   return session;
 }
 
@@ -19,7 +19,7 @@ test('acceptance 4: an anonymous tap prompts for sign-in and requests no media',
   site,
   api,
 }) => {
-  await device.openAddress(`${site.url}/gallery`);
+  await openGallery(device, `${site.url}/gallery`);
 
   await getPlaceholder(page, 'The harbour at dawn').click();
 

@@ -6,13 +6,14 @@ import { Card } from '../../components/Card';
 import { IconTile, Initial } from '../../components/Initial';
 import { NavigationRow } from '../../components/NavigationRow';
 import { selectIsPlusActive } from '../subscription/subscriptionSlice';
-import { selectQuota, selectSession } from './accountSlice';
+import { selectEndReason, selectQuota, selectSession } from './accountSlice';
 
 /** The first card of Settings: the signed-in account, or the way to sign in. */
 export function AccountCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSelector(selectSession);
+  const endReason = useSelector(selectEndReason);
   const quota = useSelector(selectQuota);
   const isPlusActive = useSelector(selectIsPlusActive);
 
@@ -36,7 +37,7 @@ export function AccountCard() {
         <NavigationRow
           leading={<IconTile icon={UserRound} />}
           title={t('account.signInRow')}
-          subtitle={t('account.signInRowNote')}
+          subtitle={t(endReason === 'expired' ? 'account.errors.unauthorized' : 'account.signInRowNote')}
           onPress={() => navigation.navigate('SignIn')}
         />
       )}

@@ -6,7 +6,7 @@ import { showToast } from '../../components/showToast';
 import { selectIsForeground, selectIsOnline } from '../device/deviceSlice';
 import { useEntitlementExpiry } from '../subscription/useEntitlementExpiry';
 import { usePendingPurchaseRetry } from '../subscription/usePendingPurchaseRetry';
-import { selectSessionId } from './accountSlice';
+import { selectEndReason, selectSessionId } from './accountSlice';
 import { deleteOrphanedToken, refreshAccount } from './accountThunks';
 
 /** Keeps the account current: at launch, after sign-in, and on returning to the foreground or the network. */
@@ -33,9 +33,10 @@ export function AccountManager() {
 /** The server can end a session at any time, so the toast follows the state and not the Sign out button. */
 function useSignOutToast(isSignedIn) {
   const { t } = useTranslation();
+  const endReason = useSelector(selectEndReason);
   const wasSignedInRef = useRef(isSignedIn);
   useEffect(() => {
-    if (wasSignedInRef.current && !isSignedIn) showToast(t('account.signedOut'));
+    if (wasSignedInRef.current && !isSignedIn) showToast(t(`account.sessionEnded.${endReason}`));
     wasSignedInRef.current = isSignedIn;
-  }, [isSignedIn, t]);
+  }, [endReason, isSignedIn, t]);
 }

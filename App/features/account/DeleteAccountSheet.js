@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorText } from '../../components/ErrorText';
 import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/showToast';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
 import { deleteAccount } from './accountThunks';
@@ -18,7 +17,6 @@ export function DeleteAccountSheet({ onClose }) {
   const deletion = useAsyncAction(async () => {
     await dispatch(deleteAccount());
     triggerHaptic();
-    showToast(t('account.deletion.done'));
   });
 
   return (

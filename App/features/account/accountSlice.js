@@ -2,9 +2,10 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 /**
  * `session` is `{ id, userId, email }`, where `id` is local and new at each sign-in. `quota` is the server's last
- * answer. The slice is persisted, so the session token stays out of it.
+ * answer. `endReason` says why the last session ended: 'signedOut', 'deleted' or 'expired'. The slice is persisted, so
+ * the session token stays out of it.
  */
-const initialState = { session: null, quota: null };
+const initialState = { session: null, quota: null, endReason: null };
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -14,7 +15,7 @@ export const accountSlice = createSlice({
       prepare: ({ userId, email }) => ({ payload: { id: nanoid(), userId, email } }),
       reducer: (state, { payload: session }) => ({ ...initialState, session }),
     },
-    endSession: () => initialState,
+    endSession: (state, { payload: endReason }) => ({ ...initialState, endReason }),
     setQuota(state, { payload: { limit, remaining, resetsAt } }) {
       // Replies can arrive out of order, and within a period `remaining` only falls.
       const isStale = resetsAt === state.quota?.resetsAt && remaining > state.quota.remaining;
@@ -25,9 +26,11 @@ export const accountSlice = createSlice({
     selectSession: (state) => state.session,
     selectSessionId: (state) => state.session?.id ?? null,
     selectIsSignedIn: (state) => state.session !== null,
+    selectEndReason: (state) => state.endReason,
     selectQuota: (state) => state.quota,
   },
 });
 
 export const { startSession, endSession, setQuota } = accountSlice.actions;
-export const { selectSession, selectSessionId, selectIsSignedIn, selectQuota } = accountSlice.selectors;
+export const { selectSession, selectSessionId, selectIsSignedIn, selectEndReason, selectQuota } =
+  accountSlice.selectors;

@@ -28,7 +28,7 @@ export function signIn({ email, code }) {
 export function signOut() {
   return async (dispatch, getState, { tokenStore }) => {
     const sessionToken = await tokenStore.readToken().catch(() => null);
-    await dispatch(discardSession());
+    await dispatch(discardSession('signedOut'));
     if (sessionToken === null) return;
     await dispatch(callPublicApi('POST', '/auth/signout', { sessionToken })).catch(ignoreApiError);
   };
@@ -39,7 +39,7 @@ export function deleteAccount() {
     const { userId } = selectSession(getState());
     await dispatch(callApi('DELETE', '/account'));
     dispatch(unassignPendingPurchases(userId));
-    await dispatch(discardSession());
+    await dispatch(discardSession('deleted'));
   };
 }
 

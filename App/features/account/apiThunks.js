@@ -14,9 +14,9 @@ export function deleteSessionToken() {
 }
 
 /** Signs this device out without telling the server. Bookmarks, history and settings stay. */
-export function discardSession() {
+export function discardSession(endReason) {
   return (dispatch) => {
-    dispatch(endSession());
+    dispatch(endSession(endReason));
     return dispatch(deleteSessionToken());
   };
 }
@@ -54,7 +54,7 @@ export function callApi(method, path, options) {
         assertSameSession,
       );
     } catch (error) {
-      if (error.code === 'unauthorized') await dispatch(discardSession());
+      if (error.code === 'unauthorized') await dispatch(discardSession('expired'));
       throw error;
     }
   };

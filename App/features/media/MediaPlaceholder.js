@@ -38,7 +38,7 @@ export function MediaPlaceholder({ kind, title, action, errorKind, onPress }) {
         )}
       </View>
       <View style={styles.texts}>
-        <AppText numberOfLines={4} style={styles.title}>
+        <AppText numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <ErrorText message={errorMessage} />

@@ -63,7 +63,10 @@ export function FontsAndVibesScreen() {
 function VibeTile({ vibe, ...tileProps }) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
-  const { colors } = PALETTES[vibe ?? (isDark ? 'dark' : 'light')];
+  const { appearance } = useSelector(selectSettings);
+  // A vibe overrides the system's color scheme, so the automatic appearance is estimated from the current palette.
+  const isDefaultDark = appearance === 'auto' ? isDark : appearance === 'dark';
+  const { colors } = PALETTES[vibe ?? (isDefaultDark ? 'dark' : 'light')];
   return (
     <SampleTile
       label={t(`premium.vibes.${vibe ?? 'none'}`)}

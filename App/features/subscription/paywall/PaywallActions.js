@@ -1,13 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ErrorText } from '../../../components/ErrorText';
+import { getErrorMessage } from '../../account/getErrorMessage';
 
-/** The paywall's main control at the bottom of the screen, over a `note` of small print. */
-export function PaywallActions({ note, children }) {
+/** The paywall's main control at the bottom of the screen, between its `error` and a `note` of small print. */
+export function PaywallActions({ error, note, children }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.actions}>
+      <ErrorText message={getErrorMessage(t, error)} style={styles.centered} />
       {children}
       {note ? (
-        <AppText variant="caption" color="textSecondary" style={styles.note}>
+        <AppText variant="caption" color="textSecondary" style={styles.centered}>
           {note}
         </AppText>
       ) : null}
@@ -17,5 +22,5 @@ export function PaywallActions({ note, children }) {
 
 const styles = StyleSheet.create({
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: 10, paddingTop: 16 },
-  note: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });

@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/ErrorText';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { selectIsSignedIn } from '../../account/accountSlice';
-import { getErrorMessage } from '../../account/getErrorMessage';
 import { FooterLink, LegalLinks } from '../../account/LegalLinks';
 import { useAccountRefresh } from '../../account/useAccountRefresh';
-import { PendingPurchaseNotice } from '../PendingPurchaseNotice';
 import { formatPrice, getPlanOffers } from '../products';
 import { subscribeToPlan } from '../purchaseThunks';
 import { selectHasPendingPlan } from '../subscriptionSlice';
 import { useProducts } from '../useProducts';
 import { useRestorePurchases } from '../useRestorePurchases';
 import { PaywallActions } from './PaywallActions';
+import { PendingPlan } from './PendingPlan';
 import { PlanPicker } from './PlanPicker';
 
 /** Sells a plan, once the user has signed in and the server has confirmed that the account has none. */
@@ -35,7 +32,6 @@ export function PlanCheckout() {
 
   const offers = getPlanOffers(products);
   const offer = offers.find(({ id }) => id === chosenPlanId) ?? offers[0];
-  const isPending = hasPendingPlan && !isBusy;
   const startPurchase = () => dispatch(subscribeToPlan(offer.id));
 
   function getButtonProps() {
@@ -50,28 +46,22 @@ export function PlanCheckout() {
     return { label, isBusy, onPress: () => runAction(startPurchase) };
   }
 
+  if (hasPendingPlan && !isBusy) return <PendingPlan />;
   return (
     <>
       <PlanPicker
         offers={offers}
         selectedPlanId={offer?.id}
         isLoading={isLoading}
-        disabled={isBusy || isPending}
+        disabled={isBusy}
         onChange={setChosenPlanId}
       />
-      {isPending ? (
-        <PaywallActions>
-          <PendingPurchaseNotice />
-        </PaywallActions>
-      ) : (
-        <PaywallActions note={offer && t(`subscription.renewalNotes.${offer.id}`)}>
-          <ErrorText
-            message={getErrorMessage(t, (offer && accountRefresh.error) ?? error)}
-            style={styles.error}
-          />
-          <Button {...getButtonProps()} />
-        </PaywallActions>
-      )}
+      <PaywallActions
+        error={(offer && accountRefresh.error) ?? error}
+        note={offer && t(`subscription.renewalNotes.${offer.id}`)}
+      >
+        <Button {...getButtonProps()} />
+      </PaywallActions>
       <LegalLinks>
         <FooterLink
           label={t('subscription.restore.action')}
@@ -82,5 +72,3 @@ export function PlanCheckout() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ error: { textAlign: 'center' } });

@@ -3,11 +3,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/Initial';
-import { Row } from '../../../components/Row';
 import { selectIsOnline } from '../../device/deviceSlice';
 import { PlanOption, PlanOptionSkeleton } from './PlanOption';
+import { StatusCard } from './StatusCard';
 
 /** The plans on sale, or why there are none. */
 export function PlanPicker({ offers, selectedPlanId, isLoading, disabled, onChange }) {
@@ -41,18 +39,14 @@ function StoreUnavailableCard() {
   const isOnline = useSelector(selectIsOnline);
   const messageKey = isOnline ? 'subscription.storeUnavailable' : 'subscription.storeOffline';
   return (
-    <Card>
-      <Row
-        leading={<IconTile icon={isOnline ? Store : WifiOff} />}
-        title={t(`${messageKey}.title`)}
-        subtitle={t(`${messageKey}.text`)}
-        style={styles.message}
-      />
-    </Card>
+    <StatusCard
+      icon={isOnline ? Store : WifiOff}
+      title={t(`${messageKey}.title`)}
+      text={t(`${messageKey}.text`)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   options: { gap: 8 },
-  message: { paddingVertical: 14 },
 });
