@@ -22,3 +22,7 @@ export const undoableDeletionsSlice = createSlice({
 
 export const { hideRow, unhideRow } = undoableDeletionsSlice.actions;
 export const { selectHiddenIds } = undoableDeletionsSlice.selectors;
+
+export function omitHiddenRows(rows, hiddenIds) {
+  return hiddenIds.length === 0 ? rows : rows.filter((row) => !hiddenIds.includes(row.id));
+}

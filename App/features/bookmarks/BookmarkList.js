@@ -8,6 +8,9 @@ import { SCREEN_MARGIN } from '../../theme/tokens';
 import { BookmarkRow, DRAG_DELAY_MS } from './BookmarkRow';
 import { useReorder } from './useBookmarkActions';
 
+// By default a dragged row is translucent, and the text under it shows through.
+const CELL_ANIMATIONS = { opacity: 1 };
+
 const getRowKey = (row) => row.id;
 
 /** The rows of one folder, or search results. `header` scrolls with them, which leaves room in landscape. */
@@ -27,6 +30,7 @@ export function BookmarkList({ rows, isSearching, header, emptyView }) {
       )}
       onReorder={({ from, to }) => reorderRow(rows[from].id, to)}
       panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
       initialNumToRender={14}
       windowSize={7}
       ListHeaderComponent={header}

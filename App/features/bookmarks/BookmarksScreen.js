@@ -12,10 +12,11 @@ import { MessageView } from '../../components/MessageView';
 import { Screen, ScreenTitle } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { parseSearchTerms } from '../../store/tables/searchRows';
+import { useSearchPreparation } from '../../store/tables/useSearchPreparation';
 import { Banner } from '../banner/Banner';
 import { SavedPagesCard } from '../savedPages/SavedPagesCard';
 import { BookmarkList } from './BookmarkList';
-import { selectBookmarkTable, selectBookmarkTree } from './bookmarkSelectors';
+import { selectBookmark, selectBookmarkTable, selectBookmarkTree } from './bookmarkSelectors';
 import { getChildren, getFolderPath } from './bookmarkTree';
 import { Breadcrumb } from './Breadcrumb';
 import { searchBookmarks } from './searchBookmarks';
@@ -28,13 +29,13 @@ export function BookmarksScreen({ navigation, route }) {
   const [query, setQuery] = useState('');
   const searchQuery = useDeferredValue(query.trim());
   const isSearching = searchQuery !== '';
-  const folder = tree.foldersById.get(route.params?.folderId);
+  const folder = useSelector((state) => selectBookmark(state, route.params?.folderId));
   const parentId = folder?.id ?? null;
+  useSearchPreparation(table.livePartitions);
 
-  const children = useMemo(() => getChildren(tree, parentId), [tree, parentId]);
-  const rows = useMemo(
-    () => (searchQuery === '' ? children : searchBookmarks(table, parseSearchTerms(searchQuery))),
-    [children, searchQuery, table],
+  const matches = useMemo(
+    () => (searchQuery === '' ? null : searchBookmarks(table, parseSearchTerms(searchQuery))),
+    [searchQuery, table],
   );
 
   const openForm = (isFolder) => navigation.navigate('BookmarkForm', { parentId, isFolder });
@@ -63,7 +64,7 @@ export function BookmarksScreen({ navigation, route }) {
   return (
     <Screen actions={actions} footer={<Banner />}>
       <BookmarkList
-        rows={rows}
+        rows={matches ?? getChildren(tree, parentId)}
         isSearching={isSearching}
         header={header}
         emptyView={<EmptyView isSearching={isSearching} isRoot={!folder} />}

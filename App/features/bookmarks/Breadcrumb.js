@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
 
 /** Links to the ancestors of the last folder in `path`. A long path scrolls, starting at its end. */
 export function Breadcrumb({ path }) {
@@ -38,14 +38,25 @@ export function Breadcrumb({ path }) {
       {ancestors.map(({ id, title }) => (
         <Fragment key={id ?? 'root'}>
           <Touchable role="link" onPress={() => showAncestor(id)} style={styles.link}>
-            <AppText color="link" numberOfLines={1} style={styles.label}>
+            <AppText
+              color="link"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.label}
+            >
               {title}
             </AppText>
           </Touchable>
           <Icon icon={ChevronRight} size={14} color="textSecondary" />
         </Fragment>
       ))}
-      <AppText aria-hidden color="textSecondary" numberOfLines={1} style={styles.label}>
+      <AppText
+        aria-hidden
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {path[path.length - 1].title}
       </AppText>
     </ScrollView>

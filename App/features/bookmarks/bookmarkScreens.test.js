@@ -20,6 +20,8 @@ const TREE = [
 ];
 const routes = { 'https://bread.example/': createHtmlResponse('<title>A loaf</title><p>Flour</p>') };
 
+const createMaxBookmarks = () => Array.from({ length: 20_000 }, (_, index) => createBookmarkRow(`B${index}`));
+
 async function renderWithBookmarks(bookmarks) {
   const { keyValueStore } = await openStore({ bookmarks });
   return renderApp({ keyValueStore, routes });
@@ -55,6 +57,12 @@ describe('the list', () => {
     await openBookmarks([]);
 
     expect(screen.getByText('No bookmarks yet')).toBeOnTheScreen();
+  });
+
+  test('renders only the first rows of 20,000', async () => {
+    await openBookmarks(createMaxBookmarks());
+
+    expect(getRowTitles()).toHaveLength(14);
   });
 
   test('opens a bookmark', async () => {
@@ -251,7 +259,7 @@ describe('the toolbar button', () => {
   });
 
   test('explains the limit', async () => {
-    await renderWithBookmarks(Array.from({ length: 20_000 }, (_, index) => createBookmarkRow(`B${index}`)));
+    await renderWithBookmarks(createMaxBookmarks());
     await openAddress('bread.example');
 
     await pressButton('Bookmark this page');

@@ -1,25 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { filterRows } from '../../store/tables/partitions';
+import { memoizeByPartition } from '../../store/tables/partitions';
 import { BOOKMARKS } from '../../store/tables/tableSchemas';
 import { selectPartitions, selectRow } from '../../store/tables/tablesSlice';
 import { selectHiddenIds } from '../../store/undoableDeletionsSlice';
 import { buildBookmarkTree } from './bookmarkTree';
 import { findTopItems } from './findTopItems';
+import { searchBookmarks } from './searchBookmarks';
 
 const RECENT_BOOKMARK_COUNT = 5;
 
-/** Selects `{ partitions, isVisible }`. `isVisible(row)` is false for a tombstone and while Undo is offered. */
+const omitTombstones = memoizeByPartition((rows) => ({ rows: rows.filter((row) => !row.deleted) }));
+
+/** Selects the `table` argument of `searchBookmarks`. */
 export const selectBookmarkTable = createSelector(
   [(state) => selectPartitions(state, BOOKMARKS), (state) => selectHiddenIds(state, BOOKMARKS)],
-  (partitions, hiddenIds) => ({
-    partitions,
-    isVisible: (row) => !row.deleted && !hiddenIds.includes(row.id),
-  }),
+  (partitions, hiddenIds) => ({ livePartitions: partitions.map(omitTombstones), hiddenIds }),
 );
 
-const selectVisibleRows = createSelector([selectBookmarkTable], ({ partitions, isVisible }) =>
-  filterRows(partitions, isVisible),
-);
+const selectVisibleRows = createSelector([selectBookmarkTable], (table) => searchBookmarks(table, []));
 
 const selectPageBookmarks = createSelector([selectVisibleRows], (rows) =>
   rows.filter((row) => !row.isFolder),
@@ -44,15 +42,16 @@ export const selectRecentBookmarks = createSelector([selectPageBookmarks], (book
 /** Selects a visible bookmark or folder, or undefined. */
 export function selectBookmark(state, id) {
   const row = selectRow(state, BOOKMARKS, id);
-  return row && selectBookmarkTable(state).isVisible(row) ? row : undefined;
+  return row && !row.deleted && !selectHiddenIds(state, BOOKMARKS).includes(id) ? row : undefined;
 }
 
+/** For one URL, a scan costs less than rebuilding the Map of `selectBookmarksByUrl` after each edit. */
 export const selectBookmarkByUrl = createSelector(
   [selectPageBookmarks, (state, url) => url],
   (bookmarks, url) => bookmarks.find((bookmark) => bookmark.url === url),
 );
 
-export const selectBookmarkedUrls = createSelector(
+export const selectBookmarksByUrl = createSelector(
   [selectPageBookmarks],
-  (bookmarks) => new Set(bookmarks.map((bookmark) => bookmark.url)),
+  (bookmarks) => new Map(bookmarks.map((bookmark) => [bookmark.url, bookmark])),
 );

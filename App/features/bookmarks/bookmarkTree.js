@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupItems } from '../../store/tables/partitions';
 
 /**
@@ -48,9 +49,10 @@ export function getUnsortedChildren(tree, folderId) {
   return tree.childrenByParentId.get(folderId) ?? [];
 }
 
-export function getChildren(tree, folderId) {
-  return getUnsortedChildren(tree, folderId).slice().sort(compareSiblings);
-}
+/** Sorts a folder only when it is needed, and once for each tree. */
+export const getChildren = weakMapMemoize((tree, folderId) =>
+  getUnsortedChildren(tree, folderId).slice().sort(compareSiblings),
+);
 
 export function getDescendants(tree, folderId) {
   const descendants = getUnsortedChildren(tree, folderId).slice();

@@ -11,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/showToast';
 import { useServices } from '../../services/ServicesContext';
 import { createTimestamp } from '../../store/replicaSlice';
+import { omitHiddenRows } from '../../store/undoableDeletionsSlice';
 import { selectSyncedCollections } from '../sync/syncSelectors';
 import { selectHistory, selectHistoryEntryCount } from './historySelectors';
 import { clearHistory } from './historyThunks';
@@ -30,7 +31,7 @@ export function ClearHistorySheet({ onClose }) {
     if (range === 'all') return totalCount;
     const startAt = getRangeStart(range, dispatch(createTimestamp()));
     const entries = findEntriesInRange(history, { startAt, endAt: Infinity });
-    return entries.filter((entry) => !history.hiddenIds.includes(entry.id)).length;
+    return omitHiddenRows(entries, history.hiddenIds).length;
   }
 
   async function clearRange(range) {

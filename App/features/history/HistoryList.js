@@ -9,6 +9,7 @@ import { MessageView } from '../../components/MessageView';
 import { ScreenTitle } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { getDisplayHost } from '../../network/displayUrl';
+import { useSearchPreparation } from '../../store/tables/useSearchPreparation';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { buildHistoryItems } from './buildHistoryItems';
 import { DayLabel } from './DayLabel';
@@ -27,6 +28,7 @@ export function HistoryList() {
   const [menuEntry, setMenuEntry] = useState(null);
   const lastSwipedRef = useRef(null);
   const searchQuery = useDeferredValue(query);
+  useSearchPreparation(history.partitionsNewestFirst);
 
   const entries = useMemo(
     () => searchHistory(history, searchQuery, maxEntryCount),

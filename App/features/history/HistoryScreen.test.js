@@ -130,7 +130,8 @@ test('clears the chosen range, after naming its count', async () => {
   await openHistory();
 
   await pressButton('Clear');
-  await pressButton(/^Last hour\s*1 page$/);
+  expect(screen.getByRole('button', { name: 'Last hour' })).toHaveTextContent(/1 page$/);
+  await pressButton('Last hour');
 
   expect(getListedHosts()).toEqual(['bread.example', 'moss.example', 'stars.example']);
 });

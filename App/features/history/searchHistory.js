@@ -1,4 +1,5 @@
 import { parseSearchTerms, searchRows } from '../../store/tables/searchRows';
+import { omitHiddenRows } from '../../store/undoableDeletionsSlice';
 import { collectWholeDays } from './collectWholeDays';
 
 export const FIRST_PAGE_ENTRY_COUNT = 100;
@@ -6,7 +7,7 @@ export const FIRST_PAGE_ENTRY_COUNT = 100;
 /** Returns entries that match `terms`, in no order. They include the newest `minEntryCount` matches. */
 export function findRecentMatches({ partitionsNewestFirst, hiddenIds }, terms, minEntryCount) {
   return collectWholeDays(partitionsNewestFirst, minEntryCount, (partition) =>
-    searchRows(partition, terms).filter((entry) => !hiddenIds.includes(entry.id)),
+    omitHiddenRows(searchRows(partition, terms), hiddenIds),
   );
 }
 

@@ -1,7 +1,7 @@
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { reportCorruptValue, selectHasWriteFailed, setWriteFailed } from '../storageSlice';
-import { BOOKMARKS, HISTORY_TABLES } from '../tables/tableSchemas';
+import { BOOKMARKS, HISTORY_ENTRIES, HISTORY_TABLES } from '../tables/tableSchemas';
 import { createSliceStorage } from './createSliceStorage';
 import { createTableStorage } from './createTableStorage';
 import { createWriteQueue } from './createWriteQueue';
@@ -47,7 +47,6 @@ export function createPersistence({ store, reducer, keyValueStore }) {
   const sliceStorage = createSliceStorage({ readValues, writeQueue });
   const tableStorage = createTableStorage({ store, readValues, writeQueue });
   let isOpen = false;
-  let launchKeys;
   let persistor;
 
   store.replaceReducer(persistReducer({ ...PERSIST_CONFIG, storage: sliceStorage }, reducer));
@@ -55,20 +54,18 @@ export function createPersistence({ store, reducer, keyValueStore }) {
     if (isOpen && persistor) tableStorage.writeChangedPartitions();
   });
 
-  function getChildKeys(name) {
-    const keyPrefix = `${name}/`;
-    return launchKeys.filter((key) => key.startsWith(keyPrefix));
-  }
-
+  // Resolves to the keys that existed at launch.
   const loadLaunchState = memoizeUntilFailure(async () => {
     await finalWritesByKeyValueStore.get(keyValueStore);
-    launchKeys = await keyValueStore.getAllKeys();
-    await sliceStorage.readSlices(getChildKeys);
-    await tableStorage.loadTables([BOOKMARKS], getChildKeys);
+    const storedKeys = await keyValueStore.getAllKeys();
+    const launchKeys = storedKeys.filter((key) => !key.startsWith(HISTORY_ENTRIES.name));
+    await sliceStorage.readSlices(launchKeys);
+    await tableStorage.loadTables([BOOKMARKS], launchKeys);
     await new Promise((resolve) => {
       persistor = persistStore(store, null, resolve);
       if (!isOpen) persistor.pause();
     });
+    return storedKeys;
   });
 
   async function flushWrites() {
@@ -89,8 +86,7 @@ export function createPersistence({ store, reducer, keyValueStore }) {
     },
 
     loadHistoryTables: memoizeUntilFailure(async () => {
-      await loadLaunchState();
-      await tableStorage.loadTables(HISTORY_TABLES, getChildKeys);
+      await tableStorage.loadTables(HISTORY_TABLES, await loadLaunchState());
     }),
 
     async removeCorruptValues(names) {

@@ -1,4 +1,5 @@
 import { PERSISTED_SLICES } from './persistedSlices';
+import { filterChildKeys } from './storedValues';
 
 /**
  * Creates the storage engine of redux-persist, which spreads the state over one value per slice and list item.
@@ -14,11 +15,12 @@ export function createSliceStorage({ readValues, writeQueue }) {
     return list && state ? { ...state, [list.field]: state[list.field].map((item) => item.id) } : state;
   }
 
-  async function readSlice({ name, list }, itemKeys) {
+  async function readSlice({ name, list }, storedKeys) {
     const isValidState = (state) => (list ? Array.isArray(state[list.field]) : state.constructor === Object);
     const state = (await readValues([name], isValidState)).get(name);
     if (!list) return state;
 
+    const itemKeys = filterChildKeys(storedKeys, name);
     const itemsByKey = await readValues(itemKeys, list.isValidItem);
     // Items that the id list lacks, after a kill or corruption, follow the listed ones.
     const listedKeys = (state?.[list.field] ?? []).map((id) => getItemKey(name, id));
@@ -51,10 +53,8 @@ export function createSliceStorage({ readValues, writeQueue }) {
   }
 
   return {
-    async readSlices(getChildKeys) {
-      const states = await Promise.all(
-        PERSISTED_SLICES.map((slice) => readSlice(slice, getChildKeys(slice.name))),
-      );
+    async readSlices(storedKeys) {
+      const states = await Promise.all(PERSISTED_SLICES.map((slice) => readSlice(slice, storedKeys)));
       states.forEach((state, index) => {
         if (state) storedState[PERSISTED_SLICES[index].name] = state;
       });

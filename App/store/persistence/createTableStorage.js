@@ -1,6 +1,7 @@
 import { createPartition } from '../tables/partitions';
 import { restorePartitions, selectPartitions } from '../tables/tablesSlice';
 import { TABLES } from '../tables/tableSchemas';
+import { filterChildKeys } from './storedValues';
 
 /** Mirrors the tables of `store` in storage, one value per partition. */
 export function createTableStorage({ store, readValues, writeQueue }) {
@@ -35,9 +36,9 @@ export function createTableStorage({ store, readValues, writeQueue }) {
 
   return {
     /** Adds the stored rows of all `schemas` to the store, or of none if a read fails. */
-    async loadTables(schemas, getChildKeys) {
+    async loadTables(schemas, storedKeys) {
       const tables = await Promise.all(
-        schemas.map((schema) => readPartitions(schema, getChildKeys(schema.name))),
+        schemas.map((schema) => readPartitions(schema, filterChildKeys(storedKeys, schema.name))),
       );
       schemas.forEach((schema, index) => {
         storedTables.set(schema, tables[index].concat(storedTables.get(schema)));

@@ -47,6 +47,11 @@ export function createValueReader(keyValueStore, { onCorruptValue }) {
   };
 }
 
+/** Returns those of `keys` that hold the list items or partitions of the slice or table `name`. */
+export function filterChildKeys(keys, name) {
+  return keys.filter((key) => key.startsWith(`${name}/`));
+}
+
 /** Returns those of `keys` that hold a corrupt value of one of the slices or tables in `names`. */
 export function filterCorruptKeys(keys, names) {
   return keys.filter((key) => names.some((name) => key.startsWith(CORRUPT_KEY_PREFIX + name)));

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { findPartition, transferCaches } from './tableCaches';
 
 /**
  * A table is an immutable array of partitions in ascending `group` order. Each partition is one stored value.
@@ -7,31 +8,6 @@ import { nanoid } from '@reduxjs/toolkit';
  */
 
 export const MAX_VALUE_BYTES = 500_000;
-
-// The index from row id to partition is built on first use, then passed from each version of a table to the next.
-const indexesByTable = new WeakMap();
-
-function addToIndex(index, partition) {
-  partition.rows.forEach((row) => index.set(row.id, partition));
-}
-
-function getIndex(partitions) {
-  if (!indexesByTable.has(partitions)) {
-    const index = new Map();
-    partitions.forEach((partition) => addToIndex(index, partition));
-    indexesByTable.set(partitions, index);
-  }
-  return indexesByTable.get(partitions);
-}
-
-function transferIndex(partitions, nextPartitions, replacements) {
-  const index = indexesByTable.get(partitions);
-  if (!index) return;
-  replacements.forEach(({ previous }) => previous?.rows.forEach((row) => index.delete(row.id)));
-  replacements.forEach(({ next }) => next && addToIndex(index, next));
-  indexesByTable.delete(partitions);
-  indexesByTable.set(nextPartitions, index);
-}
 
 /** Applies `replacements`, each `{ previous, next }`. One without `previous` adds, and one without `next` removes. */
 function replacePartitions(partitions, replacements) {
@@ -42,7 +18,7 @@ function replacePartitions(partitions, replacements) {
     else if (previous) nextPartitions.splice(nextPartitions.indexOf(previous), 1);
     else nextPartitions.splice(findGroupEnd(nextPartitions, next.group), 0, next);
   }
-  transferIndex(partitions, nextPartitions, replacements);
+  transferCaches(partitions, nextPartitions, replacements);
   return nextPartitions;
 }
 
@@ -98,8 +74,7 @@ function createReplacement(schema, previous, rows) {
 }
 
 export function findRow(partitions, id) {
-  const partition = getIndex(partitions).get(id);
-  return partition?.rows.find((row) => row.id === id);
+  return findPartition(partitions, id)?.rows.find((row) => row.id === id);
 }
 
 /** Adds `rows`, whose ids must be new to the table. */
@@ -116,7 +91,7 @@ export function addRows(schema, partitions, rows) {
 
 /** Replaces the rows of each partition that holds one of `ids` with `transformRows(rows)`. */
 function rewritePartitions(schema, partitions, ids, transformRows) {
-  const affectedPartitions = new Set(ids.map((id) => getIndex(partitions).get(id)).filter(Boolean));
+  const affectedPartitions = new Set(ids.map((id) => findPartition(partitions, id)).filter(Boolean));
   return replacePartitions(
     partitions,
     [...affectedPartitions].map((partition) =>
@@ -163,8 +138,13 @@ export function assembleTable(schema, partitions) {
   return replacePartitions(sortedPartitions, replacements);
 }
 
+/** Concatenates `getRows(partition)` over a table. On Hermes this is faster than `flatMap`. */
+export function collectRows(partitions, getRows) {
+  return [].concat(...partitions.map(getRows));
+}
+
 export function filterRows(partitions, isMatch) {
-  return partitions.flatMap((partition) => partition.rows.filter(isMatch));
+  return collectRows(partitions, (partition) => partition.rows.filter(isMatch));
 }
 
 /** Returns a function of a partition that computes `deriveValue(rows)` once for each partition. */

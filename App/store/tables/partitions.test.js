@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   assembleTable,
   createPartition,
@@ -8,6 +8,7 @@ import {
   mergeRows,
   omitRows,
 } from './partitions';
+import { countRows } from './tableCaches';
 
 const SCHEMA = { name: 'rows', getGroup: (row) => row.group, getReservedBytes: (row) => row.byteCount };
 
@@ -40,6 +41,7 @@ function checkEveryVersion(checkVersion) {
 test('holds the same rows as a Map after any changes', () => {
   checkEveryVersion(({ partitions, expectedRows }) => {
     expect(filterRows(partitions, () => true)).toHaveLength(expectedRows.size);
+    expect(countRows(partitions)).toBe(expectedRows.size);
     expectedRows.forEach((row, id) => expect(findRow(partitions, id)).toBe(row));
   });
 });

@@ -16,7 +16,7 @@ function getSearchText({ title, url }) {
   return `${foldText(title)} ${address.includes('%') ? foldText(decodeUrlPart(address)) : address.toLowerCase()}`;
 }
 
-const getSearchTexts = memoizeByPartition((rows) => rows.map(getSearchText));
+export const getSearchTexts = memoizeByPartition((rows) => rows.map(getSearchText));
 
 /** Splits `query` into search terms. The longest comes first, because it rejects the most rows. */
 export function parseSearchTerms(query) {

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { addRows, assembleTable, findRow, memoizeByPartition, mergeRows, omitRows } from './partitions';
+import { countRows } from './tableCaches';
 import { TABLES } from './tableSchemas';
 
 const INITIAL_STATE = Object.fromEntries(TABLES.map((schema) => [schema.name, []]));
@@ -21,7 +22,7 @@ export function selectRow(state, schema, id) {
 }
 
 export function selectRowCount(state, schema) {
-  return selectPartitions(state, schema).reduce((total, partition) => total + partition.rows.length, 0);
+  return countRows(selectPartitions(state, schema));
 }
 
 const getPendingRows = memoizeByPartition((rows) => rows.filter((row) => row.isPending));

@@ -3,7 +3,7 @@ import { parseSearchTerms } from '../../../store/tables/searchRows';
 import { DAY_MS } from '../../../store/tables/tableSchemas';
 import {
   getCreationTime,
-  selectBookmarkedUrls,
+  selectBookmarksByUrl,
   selectBookmarkTable,
 } from '../../bookmarks/bookmarkSelectors';
 import { findTopItems } from '../../bookmarks/findTopItems';
@@ -22,8 +22,8 @@ const BOOKMARK_SCORE = 1;
 
 /** Selects the `sources` argument of `findCompletions`. */
 export const selectCompletionSources = createSelector(
-  [selectHistory, selectBookmarkTable, selectBookmarkedUrls],
-  (history, bookmarkTable, bookmarkedUrls) => ({ history, bookmarkTable, bookmarkedUrls }),
+  [selectHistory, selectBookmarkTable, selectBookmarksByUrl],
+  (history, bookmarkTable, bookmarksByUrl) => ({ history, bookmarkTable, bookmarksByUrl }),
 );
 
 function getRecencyScore(ageMs) {
@@ -50,21 +50,22 @@ function scoreVisits(entries, timeMs) {
 }
 
 /** Returns the best matches for `query` as `{ url, title, isBookmark }`, one per URL, by frequency and recency. */
-export function findCompletions({ history, bookmarkTable, bookmarkedUrls }, query, timeMs) {
+export function findCompletions({ history, bookmarkTable, bookmarksByUrl }, query, timeMs) {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return [];
 
   const candidates = scoreVisits(findRecentMatches(history, terms, SAMPLED_VISIT_COUNT), timeMs);
-  const getBookmarkScore = (bookmark) =>
-    BOOKMARK_SCORE +
-    (candidates.get(bookmark.url)?.score ?? getRecencyScore(timeMs - getCreationTime(bookmark)));
+  // A bookmark without a matching visit counts as visited once, when it was made. Only the newest can rank.
   const bookmarks = searchBookmarks(bookmarkTable, terms).filter((row) => !row.isFolder);
-  findTopItems(bookmarks, MAX_COMPLETION_COUNT, getBookmarkScore)
-    .map((bookmark) => ({ url: bookmark.url, title: bookmark.title, score: getBookmarkScore(bookmark) }))
-    .forEach((candidate) => candidates.set(candidate.url, candidate));
+  findTopItems(bookmarks, MAX_COMPLETION_COUNT, getCreationTime).forEach((bookmark) => {
+    const score = getRecencyScore(timeMs - getCreationTime(bookmark));
+    if (!candidates.has(bookmark.url)) candidates.set(bookmark.url, { url: bookmark.url, score });
+  });
 
+  const getTotalScore = ({ url, score }) => score + (bookmarksByUrl.has(url) ? BOOKMARK_SCORE : 0);
   const candidatesOldestFirst = Array.from(candidates.values()).reverse();
-  return findTopItems(candidatesOldestFirst, MAX_COMPLETION_COUNT, (candidate) => candidate.score).map(
-    ({ url, title }) => ({ url, title, isBookmark: bookmarkedUrls.has(url) }),
-  );
+  return findTopItems(candidatesOldestFirst, MAX_COMPLETION_COUNT, getTotalScore).map(({ url, title }) => {
+    const bookmark = bookmarksByUrl.get(url);
+    return { url, title: bookmark?.title ?? title, isBookmark: bookmark !== undefined };
+  });
 }
