@@ -5,13 +5,21 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 /** Playwright's global setup: bundles the preview into a directory of this run, and returns the teardown. */
-export default async function buildPreview() {
+export default async function buildPreview({ metadata }) {
   const buildDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'pilcrow-e2e-'));
   process.env.E2E_BUILD_DIRECTORY = buildDirectory;
 
-  // React reports its warnings only in a development bundle.
+  // React reports its warnings only in a development bundle. Benchmarks set `metadata.isProduction`.
   const expoArguments = [
-    ...['export:embed', '--platform', 'web', '--dev', 'true', '--entry-file', 'dev/preview.js'],
+    ...[
+      'export:embed',
+      '--platform',
+      'web',
+      '--dev',
+      String(!metadata.isProduction),
+      '--entry-file',
+      'dev/preview.js',
+    ],
     ...['--bundle-output', path.join(buildDirectory, 'preview.js'), '--assets-dest', buildDirectory],
   ];
   await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {

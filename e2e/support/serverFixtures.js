@@ -103,7 +103,7 @@ export const test = base.extend({
     const { receiptPrivateKey } = secrets;
     const seedAccount = createAccountSeeder({ apiUrl: `${previewUrl}/api`, mailReceiver, receiptPrivateKey });
     await start();
-    await use({ start, stop, readSignInCode, seedAccount, getLog });
+    await use({ start, stop, readSignInCode, seedAccount, getLog, getUrl: () => apiProcesses.at(-1).url });
     await stop();
     await testInfo.attach('api.log', { body: getLog() });
   },
