@@ -19,6 +19,8 @@ const pressSubscribe = ({ page }) => page.getByRole('button', { name: /6[.,]99/ 
 const pressNamed = ({ page }, name) => page.getByRole('button', { name }).click();
 
 async function openSettingsFromReader({ page, t }) {
+  const collapsedToolbar = page.getByRole('button', { name: t('browser.showToolbar') });
+  if (await collapsedToolbar.isVisible()) await collapsedToolbar.click();
   await page.getByRole('button', { name: t('menu.title'), exact: true }).click();
   await page.getByRole('button', { name: t('settings.title'), exact: true }).click();
 }
@@ -152,6 +154,10 @@ test('media', async ({ device, page, api, capture }) => {
   await page.locator('video').waitFor();
   await capture('media-audio');
   await closeScreen(device);
+  // The web build of react-native-video does not handle the rejection of `play()`.
+  await page.evaluate(() =>
+    globalThis.addEventListener('unhandledrejection', (event) => event.preventDefault()),
+  );
   await page.route('**/waves.mp4', (route) => route.abort());
   await pressNamed(device, 'A boat riding the swell');
   await showMessage(device, 'media.playerErrors.video');
@@ -178,6 +184,7 @@ test('premium palettes', async ({ device, page, t, api, capture }) => {
   await openGallery(device, 'almanac.example/media');
   await pressNamed(device, 'The harbour at dusk');
   await pressNamed(device, 'A picture that is missing');
+  await capture('plus-media');
 
   for (const paletteId of [...VIBES, 'space']) {
     await openSettingsFromReader(device);

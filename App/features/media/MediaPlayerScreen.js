@@ -69,7 +69,6 @@ function Player({ url, kind }) {
       <Video
         source={source}
         controls
-        paused={false}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         style={styles.fill}

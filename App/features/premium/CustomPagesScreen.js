@@ -1,11 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Form, useForm, useFormState } from 'react-final-form';
+import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormTextField } from '../../components/FormTextField';
 import { ScreenSubtitle } from '../../components/ScreenSubtitle';
 import { SectionNote } from '../../components/SectionLabel';
@@ -50,18 +48,8 @@ export function CustomPagesScreen() {
   );
 }
 
-function PageFields() {
+function PageFields({ form }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const form = useForm();
-  const { dirty, submitSucceeded } = useFormState();
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(dirty && !submitSucceeded, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (submitSucceeded) navigation.goBack();
-  }, [navigation, submitSucceeded]);
-
   return (
     <>
       <View style={styles.fields}>
@@ -79,15 +67,7 @@ function PageFields() {
       </View>
       <SectionNote>{t('premium.pages.note')}</SectionNote>
       <Button label={t('common.save')} style={styles.save} onPress={form.submit} />
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('premium.pages.discardTitle')}
-          message={t('premium.pages.discardMessage')}
-          confirmLabel={t('premium.pages.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <FormExitGuard messageKey="premium.pages" />
     </>
   );
 }

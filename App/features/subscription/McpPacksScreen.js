@@ -54,14 +54,6 @@ export function McpPacksScreen({ navigation }) {
           value={pack && formatPrice(pack, i18n.language)}
         />
       </Card>
-      <Button
-        label={t('subscription.packs.buy', { size: CALLS_PER_PACK })}
-        disabled={!isPlusActive || !pack || hasPendingPurchase}
-        isBusy={purchase.isBusy || (isPlusActive && isLoading)}
-        style={styles.section}
-        onPress={purchase.runAction}
-      />
-      <ErrorText message={getErrorMessage(t, purchase.error)} style={styles.error} />
       {!isPlusActive && (
         <Notice
           icon={Lock}
@@ -76,6 +68,14 @@ export function McpPacksScreen({ navigation }) {
           action={{ label: t('common.retry'), onPress: reloadProducts }}
         />
       )}
+      <Button
+        label={t('subscription.packs.buy', { size: CALLS_PER_PACK })}
+        disabled={!isPlusActive || !pack || hasPendingPurchase}
+        isBusy={purchase.isBusy || (isPlusActive && isLoading)}
+        style={styles.section}
+        onPress={purchase.runAction}
+      />
+      <ErrorText message={getErrorMessage(t, purchase.error)} style={styles.error} />
     </ScrollScreen>
   );
 }
