@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -15,7 +16,13 @@ import (
 	"pilcrow/api/internal/server"
 )
 
+// The live heap is a few megabytes, so at the default of 100 the collector would run after every few sync pages.
+const defaultGCPercent = 400
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server failed", "error", err)

@@ -8,7 +8,7 @@ import (
 
 const selectNodesSQL = `
 	SELECT id, parent_id, is_folder, title, url, position, updated_at, deleted, version, pending_parent_id, clamped_times
-	FROM bookmarks WHERE user_id = $1`
+	FROM bookmarks`
 
 func (p *pushTx) mergeBookmarks(ctx context.Context, changes []*change[Bookmark], plusActive bool) ([]Bookmark, error) {
 	tree, err := p.loadTree(ctx, changes)
@@ -88,7 +88,7 @@ func (p *pushTx) loadWithAncestors(ctx context.Context, tree *bookmarkTree, ids 
 func (p *pushTx) loadNodes(
 	ctx context.Context, tree *bookmarkTree, condition string, ids []uuid.UUID,
 ) ([]bookmarkNode, error) {
-	nodes, err := selectByIDs[bookmarkNode](ctx, p, selectNodesSQL+" AND "+condition, ids)
+	nodes, err := selectByIDs[bookmarkNode](ctx, p, selectNodesSQL+" WHERE "+condition, ids)
 	for _, node := range nodes {
 		tree.nodeByID[node.ID] = &node
 	}
@@ -110,7 +110,7 @@ func (p *pushTx) saveNodes(ctx context.Context, nodes []*bookmarkNode) error {
 		SELECT $1, * FROM json_to_recordset($2) AS node (
 			id uuid, version bigint, "parentId" uuid, "isFolder" boolean, title text, url text,
 			position bigint, "updatedAt" bigint, deleted boolean, "pendingParentId" uuid, "clampedTimes" bigint[])
-		ON CONFLICT (user_id, id) DO UPDATE SET
+		ON CONFLICT (id, user_id) DO UPDATE SET
 			version = excluded.version, parent_id = excluded.parent_id, is_folder = excluded.is_folder,
 			title = excluded.title, url = excluded.url, position = excluded.position,
 			updated_at = excluded.updated_at, deleted = excluded.deleted,

@@ -8,14 +8,14 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-const selectClearsSQL = `SELECT id, start_at, end_at, version FROM history_clears WHERE user_id = $1`
+const selectClearsSQL = `SELECT id, start_at, end_at, version FROM history_clears`
 
 func (p *pushTx) mergeHistoryClears(ctx context.Context, changes []*change[HistoryClear]) ([]HistoryClear, error) {
 	ids := make([]uuid.UUID, len(changes))
 	for index, c := range changes {
 		ids[index] = c.id
 	}
-	winners, err := selectByIDs[HistoryClear](ctx, p, selectClearsSQL+` AND id = ANY($2)`, ids)
+	winners, err := selectByIDs[HistoryClear](ctx, p, selectClearsSQL+` WHERE id = ANY($2)`, ids)
 	if err != nil {
 		return nil, err
 	}

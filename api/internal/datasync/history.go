@@ -46,9 +46,8 @@ func (p *pushTx) mergeHistoryEntries(ctx context.Context, changes []*change[Hist
 			unsavedIDs = append(unsavedIDs, c.id)
 		}
 	}
-	storedEntries, err := selectByIDs[HistoryEntry](ctx, p, `
-		SELECT id, url, title, visited_at, deleted, version FROM history_entries WHERE user_id = $1 AND id = ANY($2)`,
-		unsavedIDs)
+	storedEntries, err := selectByIDs[HistoryEntry](ctx, p,
+		`SELECT id, url, title, visited_at, deleted, version FROM history_entries WHERE id = ANY($2)`, unsavedIDs)
 	return append(winners, storedEntries...), err
 }
 
@@ -78,7 +77,8 @@ func (p *pushTx) buildHistoryRecords(ctx context.Context, changes []*change[Hist
 	for _, c := range changes {
 		oldestVisitedAt = min(oldestVisitedAt, c.row.VisitedAt)
 	}
-	clears, err := queryRows(ctx, p, pgx.RowToStructByName[HistoryClear], selectClearsSQL+` AND end_at >= $2`, oldestVisitedAt)
+	clears, err := queryRows(ctx, p, pgx.RowToStructByName[HistoryClear],
+		selectClearsSQL+` WHERE user_id = $1 AND end_at >= $2`, oldestVisitedAt)
 	if err != nil {
 		return nil, err
 	}
@@ -111,7 +111,7 @@ func (p *pushTx) saveHistoryRecords(ctx context.Context, records []historyRecord
 		INSERT INTO history_entries AS stored (user_id, id, version, url, title, visited_at, deleted, is_clamped)
 		SELECT $1, * FROM json_to_recordset($2) AS record (
 			id uuid, version bigint, url text, title text, "visitedAt" bigint, deleted boolean, "isClamped" boolean)
-		ON CONFLICT (user_id, id) DO UPDATE
+		ON CONFLICT (id, user_id) DO UPDATE
 			SET version = excluded.version, url = '', title = '', visited_at = 0, deleted = true
 			WHERE excluded.deleted AND NOT stored.deleted
 		RETURNING id`,

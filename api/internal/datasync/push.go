@@ -117,10 +117,12 @@ func queryRows[T any](ctx context.Context, p *pushTx, scanRow pgx.RowToFunc[T], 
 	return pgx.CollectRows(rows, scanRow)
 }
 
-// selectByIDs runs sql with the user's id as $1 and ids as $2, and maps columns to fields by name.
+// selectByIDs returns the user's rows that match sql, which ends in a WHERE clause that takes ids as $2.
 func selectByIDs[T any](ctx context.Context, p *pushTx, sql string, ids []uuid.UUID) ([]T, error) {
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	return queryRows(ctx, p, pgx.RowToStructByName[T], sql, ids)
+	// Unlike =, this comparison cannot use an index. The planner expects a new account to have few rows, and would
+	// read all of them by user_id in every push of a first sync.
+	return queryRows(ctx, p, pgx.RowToStructByName[T], sql+` AND user_id IS NOT DISTINCT FROM $1`, ids)
 }

@@ -21,6 +21,7 @@ var defaultPortByScheme = map[string]int{"smtp": gomail.DefaultPortTLS, "smtps":
 
 // SMTPConfig locates a mail server.
 type SMTPConfig struct {
+	// Host keeps the brackets of an IPv6 address, because go-mail appends the port without adding them.
 	Host        string
 	Port        int
 	Username    string
@@ -38,7 +39,7 @@ func ParseSMTPURL(text string) (SMTPConfig, error) {
 		return SMTPConfig{}, errors.New("must be an smtp:// or smtps:// URL with a host")
 	}
 	config := SMTPConfig{
-		Host:        parsed.Hostname(),
+		Host:        strings.TrimSuffix(parsed.Host, ":"+parsed.Port()),
 		Port:        defaultPortByScheme[parsed.Scheme],
 		Username:    parsed.User.Username(),
 		ImplicitTLS: parsed.Scheme == "smtps",

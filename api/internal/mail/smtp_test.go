@@ -52,7 +52,7 @@ func TestParseSMTPURLRequiresTLSExceptOnLoopback(t *testing.T) {
 		"smtps://u:p%40ss@mail.example": {Host: "mail.example", Port: 465, Username: "u", Password: "p@ss", ImplicitTLS: true},
 		"smtp://localhost:2525":         {Host: "localhost", Port: 2525},
 		"smtp://127.0.0.1:2525":         {Host: "127.0.0.1", Port: 2525},
-		"smtp://[::1]:2525":             {Host: "::1", Port: 2525},
+		"smtp://[::1]:2525":             {Host: "[::1]", Port: 2525},
 	} {
 		if actual, err := ParseSMTPURL(text); err != nil || actual != expected {
 			t.Errorf("ParseSMTPURL(%q) = %+v, %v; expected %+v", text, actual, err, expected)
