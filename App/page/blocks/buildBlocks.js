@@ -7,6 +7,7 @@ import { RENDERERS } from './renderers';
 import { getVisibility } from './visibility';
 import { Gap } from './wordBoundaries';
 
+const NO_SECTIONS = Object.freeze([]);
 const DIRECTIONS = ['ltr', 'rtl', 'auto'];
 
 function renderChildren({ children }, writer) {
@@ -33,6 +34,12 @@ function renderInline(element, writer) {
   if (mayEndWord) inline.addGap(Gap.ELEMENT_END);
 }
 
+function appendSection(sections, section) {
+  if (sections === NO_SECTIONS) return [section];
+  sections.push(section);
+  return sections;
+}
+
 function renderSection(element, writer, isCollapsed) {
   writer.endBlock();
   const { attributes } = element;
@@ -43,18 +50,19 @@ function renderSection(element, writer, isCollapsed) {
   if (attributes.dir && DIRECTIONS.includes(getKeyword(element, 'dir'))) {
     writer.direction = getKeyword(element, 'dir');
   }
-  writer.sections = [];
+  writer.sections = NO_SECTIONS;
 
   renderContent(element, writer);
   writer.endBlock();
 
   const end = blocks.length;
   if (end > start) {
-    siblings.push({ element, start, end, children: writer.sections });
+    writer.sections = appendSection(siblings, { element, start, end, children: writer.sections });
     if (anchor !== null) anchor.end = end;
     if (isCollapsed) writer.closedRanges.push({ kind: 'hidden', start, end });
+  } else {
+    writer.sections = siblings;
   }
-  writer.sections = siblings;
   writer.direction = direction;
   writer.language = language;
 }

@@ -1,4 +1,11 @@
-import { collapseWhitespace, getChildElements, getKeyword, getTextContent } from '../tree/element';
+import { NO_ATTRIBUTES } from '../tokenizer/readTag';
+import {
+  collapseWhitespace,
+  createElement,
+  getChildElements,
+  getKeyword,
+  getTextContent,
+} from '../tree/element';
 import { CONTROL } from '../tree/tags';
 import { getVisibility } from './visibility';
 
@@ -15,8 +22,28 @@ function getControlType(element) {
   return element.name === 'button' ? getKeyword(element, 'type') || 'submit' : element.name;
 }
 
+/** Older pages label a checkbox or radio button by the text after it. This gives that text a label element. */
+function wrapTrailingLabel(parent, index) {
+  const text = parent.children[index];
+  if (typeof text !== 'string' || text.trim() === '' || text.length > MAX_LABEL_LENGTH) return undefined;
+  const label = {
+    ...createElement('label', 0, NO_ATTRIBUTES),
+    parent,
+    children: [text],
+    textLength: text.length,
+  };
+  parent.children[index] = label;
+  return label;
+}
+
+function isCheckable(type) {
+  return type === 'checkbox' || type === 'radio';
+}
+
 function collectControls(parent, found, enclosingLabel, isParentHidden) {
-  for (const element of getChildElements(parent)) {
+  for (let index = 0; index < parent.children.length; index += 1) {
+    const element = parent.children[index];
+    if (typeof element === 'string') continue;
     if (!((element.flags | element.descendantFlags) & CONTROL) || element.name === 'form') continue;
     if (element.name === 'label') {
       const label = element.textLength <= MAX_LABEL_LENGTH ? element : undefined;
@@ -28,7 +55,9 @@ function collectControls(parent, found, enclosingLabel, isParentHidden) {
     if (!(element.flags & CONTROL)) {
       collectControls(element, found, enclosingLabel, isHidden);
     } else if (element.attributes.disabled === undefined) {
-      found.controls.push({ element, type: getControlType(element), label: enclosingLabel, isHidden });
+      const type = getControlType(element);
+      const label = enclosingLabel ?? (isCheckable(type) ? wrapTrailingLabel(parent, index + 1) : undefined);
+      found.controls.push({ element, type, label, isHidden });
     }
   }
 }
@@ -48,13 +77,12 @@ function readOptions(select) {
 
 function readField({ element, type, label, isHidden }) {
   const { attributes } = element;
-  const isCheckable = type === 'checkbox' || type === 'radio';
   const kind = OWN_KINDS.includes(type) ? type : 'text';
   const labelText = (label && getTextContent(label)) || attributes['aria-label'] || attributes.title || '';
   return {
-    kind: isHidden && !isCheckable && type !== 'select' ? 'hidden' : kind,
+    kind: isHidden && !isCheckable(type) && type !== 'select' ? 'hidden' : kind,
     name: attributes.name,
-    value: attributes.value ?? (isCheckable ? 'on' : getTextContent(element)),
+    value: attributes.value ?? (isCheckable(type) ? 'on' : getTextContent(element)),
     label: collapseWhitespace(labelText),
     placeholder: attributes.placeholder ?? '',
     isChecked: attributes.checked !== undefined,

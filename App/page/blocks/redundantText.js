@@ -8,6 +8,7 @@ const AD_LABEL =
 const MAX_DECORATION_LENGTH = 5;
 const MAX_AD_LABEL_LENGTH = 45;
 const MAX_REPEAT_DISTANCE = 8;
+const MIN_REPEATED_CAPTION_LENGTH = 15;
 /** Galleries repeat a caption in full and cut short. */
 const CAPTION_PREFIX_LENGTH = 60;
 
@@ -18,6 +19,7 @@ export function isFiller({ text, runs }) {
 
 /** Whether `text` repeats the caption of the same picture in `blocks`, from index `minIndex` on. */
 export function repeatsCaption(text, blocks, minIndex) {
+  if (text.length < MIN_REPEATED_CAPTION_LENGTH) return false;
   const prefix = text.slice(0, CAPTION_PREFIX_LENGTH);
   const firstIndex = Math.max(minIndex, blocks.length - MAX_REPEAT_DISTANCE);
   for (let index = blocks.length - 1; index >= firstIndex && blocks[index].text !== ''; index -= 1) {

@@ -30,7 +30,7 @@ import {
 function renderNothing() {}
 
 const RENDERERS_BY_NAMES = {
-  'area canvas datalist embed link meta rp script source style svg title track': renderNothing,
+  'area canvas datalist embed rp source svg title track': renderNothing,
   'b strong dt legend summary': createStyleRenderer(RunStyle.BOLD),
   'i em cite dfn var': createStyleRenderer(RunStyle.ITALIC),
   'code kbd samp tt': createStyleRenderer(RunStyle.CODE),

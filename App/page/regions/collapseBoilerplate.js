@@ -1,6 +1,6 @@
 import { HEADING, MAIN, NAVIGATION } from '../tree/tags';
 import { getLandmarkKind, getNamedKind } from './classifyElement';
-import { containsIndex, visitSections } from './layout';
+import { collapseRange, containsIndex, visitSections } from './layout';
 
 /** A marked element with more than this share of the page is its content, whatever the mark says. */
 const MAX_LANDMARK_SHARE = 0.7;
@@ -44,7 +44,7 @@ export function collapseLandmarks(layout) {
     const kind = isSiteHeader ? 'menu' : getLandmarkKind(section.element);
     if (kind === null || holdsContent(section, layout)) return false;
     if (holdsMostProse(section, kind, MAX_LANDMARK_SHARE, layout)) return false;
-    layout.kinds.fill(kind, section.start, section.end);
+    collapseRange(layout, kind, section);
     return true;
   });
 }
@@ -86,13 +86,13 @@ export function collapseNamedSections(layout) {
   const { totals, kinds } = layout;
 
   visitSections(layout.rootSection, (section) => {
-    const { element, start, end } = section;
+    const { element, start } = section;
     if (kinds[start] !== null && totals.getTextLength(section) === 0) return true;
     const kind = element.flags & HEADING ? null : getNamedKind(element, layout.nameCache);
     if (kind === null || holdsContent(section, layout)) return false;
     if (kind === 'comments') layout.isDiscussion ||= startsDiscussion(section, layout);
     if (kind === 'comments' ? layout.isDiscussion : isMisnamed(section, kind, layout)) return false;
-    kinds.fill(kind, start, end);
+    collapseRange(layout, kind, section);
     return true;
   });
 }

@@ -100,6 +100,10 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
     collapseBeforeContent(layout, rootSection);
     totals.excludeCollapsed(layout.kinds);
   }
+  // A page of nothing but navigation is shown as it is, unless a script would add its content.
+  if (!metadata.hasScripts && !layout.kinds.includes(null)) {
+    layout.kinds = layout.kinds.map((kind) => (kind === 'hidden' ? kind : null));
+  }
   tidyCollapsedRanges(layout);
   expandByline(layout);
 

@@ -1,3 +1,4 @@
+import { getHeadingKind } from './getHeadingKind';
 import { findRanges } from './layout';
 
 /** Kinds that say little name a merged region only when they far outnumber the rest. */
@@ -6,7 +7,7 @@ const VAGUE_KIND_WEIGHTS = { other: 0.1, hidden: 0.2, media: 0.2 };
 /** A reader looks for comments, so this many name a region whatever else it holds. */
 const MIN_COMMENT_BLOCK_COUNT = 12;
 
-function getDominantKind(kinds, { start, end }) {
+function getDominantKind({ kinds, blocks }, { start, end }) {
   const weights = new Map();
   for (let index = start; index < end; index += 1) {
     const kind = kinds[index];
@@ -16,7 +17,8 @@ function getDominantKind(kinds, { start, end }) {
   if (kinds[start] === 'media' && end < kinds.length) return 'media';
   if (weights.get('comments') >= MIN_COMMENT_BLOCK_COUNT) return 'comments';
   if (end === kinds.length && weights.has('footer')) weights.delete('menu');
-  return [...weights].reduce((best, entry) => (entry[1] > best[1] ? entry : best))[0];
+  const [kind] = [...weights].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  return kind === 'other' ? (getHeadingKind(blocks[start]) ?? kind) : kind;
 }
 
 function createRegion(kind, range, { blocks, totals }) {
@@ -56,7 +58,7 @@ export function mergeRegions(layout, detailsRanges) {
     kinds.fill(null, start, end);
   }
   return findRanges(kinds.length, (index) => kinds[index] !== null)
-    .map((range) => createRegion(getDominantKind(kinds, range), range, layout))
+    .map((range) => createRegion(getDominantKind(layout, range), range, layout))
     .concat(detailsRegions)
     .sort((first, second) => first.start - second.start);
 }

@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 
-import { NO_ATTRIBUTES, readTag } from './readTag';
+import { hasAmpersand, NO_ATTRIBUTES, readTag } from './readTag';
 
 /** Elements whose content is not markup, and how that content is reported. */
 const TEXT_MODES = new Map([
@@ -12,13 +12,13 @@ const TEXT_MODES = new Map([
   ['xmp', 'literal'],
 ]);
 
-function isAsciiLetter(code) {
-  const lowercaseCode = code | 0x20;
-  return lowercaseCode >= 0x61 && lowercaseCode <= 0x7a;
+function isAsciiLetter(character) {
+  return character >= 'a' ? character <= 'z' : character >= 'A' && character <= 'Z';
 }
 
-function decodeText(text) {
-  return text.includes('&') ? decodeHTML(text) : text;
+function readText(html, cursor, start, end) {
+  const text = html.slice(start, end);
+  return hasAmpersand(html, cursor, start, end) ? decodeHTML(text) : text;
 }
 
 function findIndexAfter(html, terminator, start) {
@@ -58,7 +58,7 @@ function reportStartTag(html, cursor, handler) {
   cursor.index = findEndTag(html, name, contentStart);
   if (textMode !== 'skipped' && cursor.index > contentStart) {
     const text = html.slice(contentStart, cursor.index);
-    handler.onText(textMode === 'decoded' ? decodeText(text) : text);
+    handler.onText(textMode === 'decoded' ? decodeHTML(text) : text);
   }
 }
 
@@ -82,17 +82,17 @@ export function tokenize(source, handler) {
   const text = normalizeLineEnds(source);
   // NUL is replaced everywhere but in text. Both strings have the same indexes.
   const html = text.includes('\0') ? text.replaceAll('\0', '\ufffd') : text;
-  const cursor = { index: 0, name: '', attributes: NO_ATTRIBUTES, isSelfClosing: false };
+  const cursor = { index: 0, ampersandIndex: -1, name: '', attributes: NO_ATTRIBUTES, isSelfClosing: false };
   let textStart = 0;
 
   for (let start = html.indexOf('<'); start !== -1; start = html.indexOf('<', cursor.index)) {
     const next = html[start + 1];
     const isEndTag = next === '/' && start + 2 < html.length;
     cursor.index = isEndTag ? start + 2 : start + 1;
-    const isTag = isAsciiLetter(html.charCodeAt(cursor.index));
+    const isTag = isAsciiLetter(html[cursor.index]);
     if (!isTag && !isEndTag && next !== '!' && next !== '?') continue;
 
-    if (start > textStart) handler.onText(decodeText(text.slice(textStart, start)));
+    if (start > textStart) handler.onText(readText(text, cursor, textStart, start));
     if (!isTag) {
       cursor.index = findDeclarationEnd(html, start);
       handler.onComment?.(html.slice(start, cursor.index));
@@ -105,5 +105,5 @@ export function tokenize(source, handler) {
     }
     textStart = cursor.index;
   }
-  if (textStart < html.length) handler.onText(decodeText(text.slice(textStart)));
+  if (textStart < html.length) handler.onText(readText(text, cursor, textStart, text.length));
 }

@@ -1,5 +1,19 @@
-import { addToSummary } from './element';
+import { addToSummary, appendChild } from './element';
 import { BLOCK, IMPLIED_END_TAGS, SCOPE, TAG_FLAGS } from './tags';
+
+function createLevel(element, below, depth) {
+  return {
+    element,
+    tag: null,
+    below,
+    above: null,
+    depth,
+    scopeDepth: 0,
+    blockDepth: 0,
+    previousOpenDepth: 0,
+    openFlags: 0,
+  };
+}
 
 /**
  * The stack of open elements. Every query takes constant time, so that stray end tags in a deep
@@ -8,7 +22,7 @@ import { BLOCK, IMPLIED_END_TAGS, SCOPE, TAG_FLAGS } from './tags';
 export class OpenElementStack {
   constructor(root) {
     this.tags = new Map();
-    this.top = { element: root, tag: null, below: null, depth: 0, scopeDepth: 0, blockDepth: 0 };
+    this.top = createLevel(root, null, 0);
   }
 
   /** Returns the record of a tag name. Its `openDepth` is that of the innermost open element. */
@@ -30,16 +44,18 @@ export class OpenElementStack {
     const below = this.top;
     const depth = below.depth + 1;
     element.parent = below.element;
-    below.element.children.push(element);
-    this.top = {
-      element,
-      tag,
-      below,
-      depth,
-      scopeDepth: tag.flags & SCOPE ? depth : below.scopeDepth,
-      blockDepth: tag.flags & (BLOCK | SCOPE) ? depth : below.blockDepth,
-      previousOpenDepth: tag.openDepth,
-    };
+    appendChild(below.element, element);
+
+    // Levels are reused, because allocation is slow on Hermes.
+    below.above ??= createLevel(element, below, depth);
+    const level = below.above;
+    level.element = element;
+    level.tag = tag;
+    level.scopeDepth = tag.flags & SCOPE ? depth : below.scopeDepth;
+    level.blockDepth = tag.flags & (BLOCK | SCOPE) ? depth : below.blockDepth;
+    level.previousOpenDepth = tag.openDepth;
+    level.openFlags = below.openFlags | tag.flags;
+    this.top = level;
     tag.openDepth = depth;
   }
 

@@ -1,9 +1,23 @@
 import { NO_ATTRIBUTES } from '../tokenizer/readTag';
 import { tokenize } from '../tokenizer/tokenize';
-import { createElement } from './element';
+import { appendChild, createElement } from './element';
 import { OpenElementStack } from './OpenElementStack';
 import { BOUNDARY_END, insertStreamedSegments, isStreamedSegment } from './streamedSegments';
-import { BLOCK, FORMATTING, HEADING, INDEXED, LINK, SCOPE, TABLE_PART, TAG_FLAGS, VOID } from './tags';
+import {
+  BLOCK,
+  FORMATTING,
+  HEADING,
+  INDEXED,
+  LINK,
+  MATH,
+  METADATA,
+  PREFORMATTED,
+  ROOT,
+  SCOPE,
+  TABLE_PART,
+  TAG_FLAGS,
+  VOID,
+} from './tags';
 
 /** Bounds the recursion of everything that walks the tree. */
 export const MAX_TREE_DEPTH = 256;
@@ -19,7 +33,8 @@ const HEADING_NAMES = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
 /** A tokenizer handler with the HTML standard's error recovery, as far as that affects text. */
 class TreeBuilder {
-  constructor() {
+  constructor(hasNul) {
+    this.hasNul = hasNul;
     this.root = createElement('html', BLOCK, {});
     this.stack = new OpenElementStack(this.root);
     this.indexedElements = [];
@@ -28,6 +43,8 @@ class TreeBuilder {
     /** Formatting elements that were closed without their end tag, outermost first. */
     this.interruptedElements = [];
     this.elementCount = 0;
+    /** White space right after the edge of a block is never shown. It is most of a page's text nodes. */
+    this.isAtBlockEdge = true;
     this.paragraphTag = this.stack.getTag('p');
     this.svgTag = this.stack.getTag('svg');
   }
@@ -35,19 +52,23 @@ class TreeBuilder {
   onStartTag(name, attributes, isSelfClosing) {
     if (this.elementCount >= MAX_ELEMENT_COUNT) {
       this.flattenTag(name);
-    } else if (name === 'html' || name === 'head' || name === 'body') {
-      const { lang, dir } = this.root.attributes;
-      this.root.attributes = {
-        lang: lang || attributes.lang || attributes['xml:lang'],
-        dir: attributes.dir || dir,
-      };
+      return;
+    }
+    const tag = this.stack.getTag(name);
+    const { flags } = tag;
+    if (flags & METADATA) {
+      this.indexedElements.push(createElement(tag.name, flags, attributes));
+      this.elementCount += 1;
+    } else if (flags & ROOT) {
+      this.mergeRootAttributes(attributes);
     } else {
-      const tag = this.stack.getTag(name);
       this.closeImpliedElements(tag);
-      if (this.interruptedElements.length > 0 && !(tag.flags & BLOCK)) this.reopenInterruptedElements();
+      if (this.interruptedElements.length > 0 && !(flags & BLOCK)) this.reopenInterruptedElements();
       this.openElement(tag, attributes);
+      if (flags & BLOCK) this.isAtBlockEdge = true;
+      else if (flags & (VOID | MATH)) this.isAtBlockEdge = false;
       // Browsers ignore the slash of `<div/>` and `<a href/>`. SVG, MathML and XHTML need it elsewhere.
-      if (tag.flags & VOID || (isSelfClosing && !(tag.flags & (BLOCK | LINK)))) this.stack.pop();
+      if (flags & VOID || (isSelfClosing && !(flags & (BLOCK | LINK)))) this.stack.pop();
     }
   }
 
@@ -55,31 +76,45 @@ class TreeBuilder {
     const { stack } = this;
     if (this.interruptedElements.length > 0 && this.forgetInterruptedElement(name)) return;
     if (stack.top.element.name === name && stack.top.depth > 0) {
-      if (stack.pop().flags & SCOPE) this.interruptedElements.length = 0;
+      const { flags } = stack.pop();
+      if (flags & BLOCK) this.isAtBlockEdge = true;
+      if (flags & SCOPE) this.interruptedElements.length = 0;
     } else if (name === 'br' || (name === 'p' && this.paragraphTag.openDepth <= stack.top.scopeDepth)) {
       this.onStartTag(name, NO_ATTRIBUTES, false);
       this.closeInScope(name);
-    } else {
+    } else if (name !== 'script') {
       this.closeInScope(name);
     }
   }
 
   onText(source) {
     const { length } = source.trim();
-    const text = length > 0 && source.includes('\0') ? source.replaceAll('\0', '') : source;
-    if (length > 0 && this.interruptedElements.length > 0) this.reopenInterruptedElements();
+    if (length > 0) {
+      this.isAtBlockEdge = false;
+      if (this.interruptedElements.length > 0) this.reopenInterruptedElements();
+    } else if (this.isAtBlockEdge && !(this.stack.top.openFlags & PREFORMATTED)) {
+      return;
+    }
     const { element } = this.stack.top;
-    element.children.push(text);
+    appendChild(element, this.hasNul ? source.replaceAll('\0', '') : source);
     element.textLength += length;
   }
 
   onComment(markup) {
-    if (markup === '<!--/$-->') this.stack.top.element.children.push(BOUNDARY_END);
+    if (markup === '<!--/$-->') appendChild(this.stack.top.element, BOUNDARY_END);
+  }
+
+  mergeRootAttributes(attributes) {
+    const { lang, dir } = this.root.attributes;
+    this.root.attributes = {
+      lang: lang || attributes.lang || attributes['xml:lang'],
+      dir: attributes.dir || dir,
+    };
   }
 
   flattenTag(name) {
     while (this.stack.top.depth > 0) this.stack.pop();
-    if (TAG_FLAGS.get(name) & BLOCK || name === 'br') this.root.children.push(LINE_BREAK);
+    if (TAG_FLAGS.get(name) & BLOCK || name === 'br') appendChild(this.root, LINE_BREAK);
   }
 
   openElement(tag, attributes) {
@@ -195,7 +230,7 @@ class TreeBuilder {
  * @returns {Tree}
  */
 export function buildTree(html) {
-  const builder = new TreeBuilder();
+  const builder = new TreeBuilder(html.includes('\0'));
   tokenize(html, builder);
   builder.closeFrom(1);
   insertStreamedSegments(builder.streamedSegments, builder.indexedElements);

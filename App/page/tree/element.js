@@ -11,11 +11,18 @@ import { BLOCK } from './tags';
  * @property {number} textLength The total length of the trimmed descendant text nodes.
  */
 
+const NO_CHILDREN = Object.freeze([]);
 const TEXTLESS_ELEMENTS = new Set(['select', 'svg', 'template', 'textarea']);
 
 /** @returns {Element} */
 export function createElement(name, flags, attributes) {
-  return { name, flags, attributes, children: [], parent: null, descendantFlags: 0, textLength: 0 };
+  return { parent: null, descendantFlags: 0, textLength: 0, name, flags, attributes, children: NO_CHILDREN };
+}
+
+export function appendChild(parent, child) {
+  // Most elements have one child or none, and growing an empty array is slow on Hermes.
+  if (parent.children === NO_CHILDREN) parent.children = [child];
+  else parent.children.push(child);
 }
 
 /** Adds what `child` holds to the summary fields of `ancestor`. */

@@ -17,7 +17,13 @@ export const INDEXED = 1 << 11;
 export const MAIN = 1 << 12;
 export const NAVIGATION = 1 << 13;
 
+export const ROOT = 1 << 14;
+/** Never shown, and so only listed in `Tree.indexedElements`. */
+export const METADATA = 1 << 15;
+
 const NAMES_BY_FLAG = [
+  [ROOT, 'body head html'],
+  [METADATA, 'base link meta script style'],
   [
     BLOCK,
     `address article aside blockquote caption center dd details dialog dir div dl dt fieldset figcaption
@@ -39,7 +45,7 @@ const NAMES_BY_FLAG = [
   [MATH, 'math'],
   [CONTROL, 'button input label select textarea'],
   [PREFORMATTED, 'listing plaintext pre xmp'],
-  [INDEXED, 'amp-img audio base embed frame iframe img link meta object script template title video'],
+  [INDEXED, 'amp-img audio embed frame iframe img object template title video'],
 ];
 
 /** @type {Map<string, number>} */

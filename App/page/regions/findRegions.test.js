@@ -1,0 +1,129 @@
+import { getPageText } from '../getPageText';
+import { getLines, parse, repeatMarkup } from '../testHelpers';
+
+const SENTENCE =
+  'The sea comes in twice a day because the Moon pulls on the near ocean more than on the far one.';
+const BODY = `<div class="text">${repeatMarkup(20, () => `<p>${SENTENCE}</p>`)}</div>`;
+const LINKS = `<ul>${repeatMarkup(5, (number) => `<li><a href="/${number}">Section ${number}</a>`)}</ul>`;
+
+function getKinds(html) {
+  return parse(html).regions.map(({ kind }) => kind);
+}
+
+/** The visible lines, with the article's body as one line. */
+function getDistinctLines(html) {
+  return [...new Set(getLines(html))];
+}
+
+describe('around an article', () => {
+  test('merges all that precedes the headline into one row', () => {
+    const { regions } = parse(
+      `<div id="cookie-bar">We use cookies</div><nav>${LINKS}</nav><p>Welcome</p>${LINKS}<h1>Tides</h1>${BODY}`,
+    );
+
+    expect(regions).toEqual([{ kind: 'menu', start: 0, end: 12, linkCount: 10, mediaCount: 0 }]);
+  });
+
+  test.each([
+    ['sidebar', `<aside>${LINKS}</aside>`],
+    ['footer', `<div role="contentinfo">${LINKS}</div>`],
+    ['share', `<div class="shareBar">${LINKS}</div>`],
+    ['related', `<div><h2>You may also like</h2>${LINKS}</div>`],
+    ['cookieNotice', `<div class="consent-banner"><p>${SENTENCE}</div>`],
+    ['comments', `<section id="comments"><b>user1</b><p>${SENTENCE}</section>`],
+  ])('collapses a %s region', (kind, markup) => {
+    expect(getKinds(`<h1>Tides</h1>${BODY}${markup}`)).toEqual([kind]);
+  });
+
+  test('collapses an unnamed column of links', () => {
+    expect(getDistinctLines(`<div><h1>Tides</h1>${BODY}</div><div>${LINKS}</div>`)).toEqual([
+      'Tides',
+      SENTENCE,
+    ]);
+  });
+
+  test('keeps the headline, byline and caption visible', () => {
+    const html = `<nav>${LINKS}</nav><article><header><h1>Tides</h1><div class="share"><p class="byline">By the editor</p>${LINKS}</div></header>
+      <figure><img src="/a.jpg"><figcaption>Low water</figcaption></figure>${BODY}</article>`;
+
+    expect(getDistinctLines(html)).toEqual(['Tides', 'By the editor', 'Low water', SENTENCE]);
+  });
+
+  test("takes the heading that matches the title over the site's h1", () => {
+    const html = `<title>Why the tide turns | Almanac</title><h1><a href="/">Almanac</a></h1>${LINKS}<h2>Why the tide turns</h2>${BODY}`;
+
+    expect(getLines(html)[0]).toBe('Why the tide turns');
+  });
+
+  test('makes a heading of a headline that is marked up as plain text', () => {
+    const { blocks } = parse(`<title>Why the tide turns</title><div>Why the tide turns</div>${BODY}`);
+
+    expect(blocks[0]).toMatchObject({ type: 'heading', level: 1 });
+  });
+
+  test('keeps all collapsed text for "Show whole page"', () => {
+    const page = parse('<nav><a href="/">Home</a></nav><h1>Tides</h1><footer>Contact</footer>');
+
+    expect(getPageText(page, { includeCollapsed: false })).toBe('Tides');
+    expect(getPageText(page, { includeCollapsed: true })).toBe('Home\nTides\nContact');
+  });
+});
+
+describe('content that stays expanded', () => {
+  test.each([
+    [
+      'short and link-only paragraphs',
+      '<article><div><p>Fares rise in May.</p></div><p><a href="/f">See every fare</a></p><p>Passes stay the same.</p></article>',
+    ],
+    [
+      'a discussion',
+      '<main><h1>Kettle leaks</h1><p>Why?</p><div class="comment"><b>user1</b><p>Seal.</p></div></main>',
+    ],
+    [
+      'replies to a long forum post',
+      `<div itemtype="https://schema.org/DiscussionForumPosting"><h1>Tides</h1>${BODY}<div class="comment"><b>user1</b>${BODY}</div></div>`,
+    ],
+    [
+      'an index of headlines',
+      repeatMarkup(
+        40,
+        (number) => `<div><h2><a href="/${number}">Storm ${number} closes the northern ports</a></h2></div>`,
+      ),
+    ],
+    ['prose in a misleading wrapper', `<h1>Tides</h1><div class="sidebar-layout">${BODY}</div>`],
+    ['a page that is hidden until a script runs', `<div style="display:none"><h1>Tides</h1>${BODY}</div>`],
+    ['a page that is only navigation', `<nav>${LINKS}</nav>`],
+    ["a quote's attribution", `<h1>Tides</h1><blockquote>Wait.<footer>Proverb</footer></blockquote>${BODY}`],
+    ['open details', '<details open><summary>Hours</summary>9 to 5</details>'],
+  ])('%s', (_, html) => {
+    expect(getKinds(html)).toEqual([]);
+  });
+});
+
+describe('hidden text', () => {
+  test('shows only the visible text and an expandable summary', () => {
+    const page = parse(
+      '<p>Open</p><p hidden>Error A</p><p style="display: none">Error B</p><template>Row</template><details><summary>Hours</summary>9 to 5</details>',
+    );
+
+    expect(page).toMatchObject({
+      blocks: [{ text: 'Open' }, { type: 'summary', text: 'Hours' }, { text: '9 to 5' }],
+      regions: [{ kind: 'details', start: 2, end: 3 }],
+    });
+  });
+
+  test('keeps a tab panel reachable in a collapsed region', () => {
+    expect(parse('<p>Open</p><div role="tabpanel" hidden>Sundays</div>')).toMatchObject({
+      blocks: [{ text: 'Open' }, { text: 'Sundays' }],
+      regions: [{ kind: 'hidden', start: 1, end: 2 }],
+    });
+  });
+
+  test('expands nested details together with the outer one', () => {
+    const { regions } = parse(
+      '<details><summary>A</summary><details><summary>B</summary>C</details></details>',
+    );
+
+    expect(regions).toMatchObject([{ kind: 'details', start: 1, end: 3 }]);
+  });
+});
