@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { getReadingBlockIndex } from '../reader/scrolling/scrollPosition';
 import { selectActiveTab } from '../tabs/tabsSlice';
 import { findMatches, getMatch, getMatchFromBlock } from './findMatches';
 import { closeFind, selectCurrentMatch, selectFindQuery, showMatch } from './findSlice';
+import { getTextIndex } from './textIndex';
 
 export function FindBar({ pageView }) {
   const { t } = useTranslation();
@@ -30,6 +32,12 @@ export function FindBar({ pageView }) {
     ? t('find.position', { position: currentMatch.index + 1, total: findMatches(page, query).length })
     : query && t('find.noMatches');
   useAnnouncement(countLabel);
+
+  // Indexes the page while the keyboard slides in, and not at the first key.
+  useEffect(() => {
+    const timer = setTimeout(() => getTextIndex(page));
+    return () => clearTimeout(timer);
+  }, [page]);
 
   function changeQuery(text) {
     const match = getMatchFromBlock(page, text, getReadingBlockIndex(pageView, entryId));

@@ -6,21 +6,25 @@ import { getPageText } from '../../page/getPageText';
  * @property {number[]} blockOffsets Where each block starts in `text`.
  */
 
+// Pages and keyboards disagree about these. On Hermes, a search for each string is faster than one regular expression.
+const EQUIVALENT_CHARACTERS = [
+  ['ı', 'i'],
+  ['ς', 'σ'],
+  ['\u00a0', ' '],
+  ['\u202f', ' '],
+  ['‘', "'"],
+  ['’', "'"],
+  ['“', '"'],
+  ['”', '"'],
+];
+
 const textIndexes = new WeakMap();
 
 /** Removes the differences that Find ignores. The result has the length of `text`, so offsets apply to both. */
 export function foldText(text) {
-  return (
-    text
-      // İ is the only character whose lower-case form is longer.
-      .replace(/[İı]/g, 'i')
-      .toLowerCase()
-      .replace(/ς/g, 'σ')
-      .replace(/[\u00a0\u202f]/g, ' ')
-      // Keyboards and pages disagree about straight and curly quotes.
-      .replace(/[‘’]/g, "'")
-      .replace(/[“”]/g, '"')
-  );
+  // İ is the only character whose lower-case form is longer.
+  const lowerCaseText = text.replaceAll('İ', 'i').toLowerCase();
+  return EQUIVALENT_CHARACTERS.reduce((result, [from, to]) => result.replaceAll(from, to), lowerCaseText);
 }
 
 function getBlockText(block) {

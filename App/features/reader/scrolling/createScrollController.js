@@ -107,7 +107,7 @@ export function createScrollController(scrollPositions) {
         followPosition();
         return null;
       }
-      scrollPositions.set(entryId, getScrollPosition(list, offset));
+      scrollPositions.set(entryId, getScrollPosition(list, offset) ?? getPosition());
       return offset === 0 ? 'up' : detectDirection(distance);
     },
   };

@@ -31,10 +31,11 @@ export function getScrollOffset(list, position) {
   );
 }
 
-/** @returns {ScrollPosition} Of a list that is scrolled to `offset`. */
+/** @returns {ScrollPosition | null} Of a list that is scrolled to `offset`. Null while it shows no row. */
 export function getScrollPosition(list, offset) {
+  if (offset === 0) return TOP_POSITION;
   const row = list.props.data[list.getFirstVisibleIndex()];
-  if (offset <= 0 || row === undefined) return TOP_POSITION;
+  if (row === undefined) return null;
   const { top, height } = getRowFrame(list, row.key);
   return { rowKey: row.key, rowFraction: (offset - top) / Math.max(height, 1), viewportFraction: 0 };
 }

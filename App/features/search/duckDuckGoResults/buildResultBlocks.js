@@ -65,7 +65,10 @@ function readBlocks(element) {
 function readSnippet(resultElement) {
   const [block] = readBlocks(findByClass(resultElement, 'result__snippet'));
   // The whole result is one link.
-  return { text: block?.text ?? '', runs: block?.runs.map((run) => ({ ...run, href: null })) ?? [] };
+  return {
+    text: block?.text ?? '',
+    runs: block?.runs.filter((run) => run.style !== 0).map((run) => ({ ...run, href: null })) ?? [],
+  };
 }
 
 function readResult(element, pageUrl) {
