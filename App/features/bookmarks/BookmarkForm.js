@@ -1,13 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Folder from 'lucide-react-native/icons/folder';
-import { useEffect, useRef, useState } from 'react';
-import { useFormState } from 'react-final-form';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorText } from '../../components/ErrorText';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormTextField } from '../../components/FormTextField';
 import { NavigationRow } from '../../components/NavigationRow';
 import { ScrollScreen } from '../../components/Screen';
@@ -66,40 +64,8 @@ export function BookmarkForm({
       </Card>
       <ErrorText message={submitError} style={styles.section} />
       <Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />
-      <ExitGuard hasFolderChanged={hasFolderChanged} />
+      <FormExitGuard messageKey="bookmarks.form" hasOtherChanges={hasFolderChanged} />
     </ScrollScreen>
-  );
-}
-
-/** Leaves the screen once the form is saved, and asks before leaving with unsaved changes. */
-function ExitGuard({ hasFolderChanged }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { dirty, submitSucceeded } = useFormState({ subscription: { dirty: true, submitSucceeded: true } });
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove((dirty || hasFolderChanged) && !submitSucceeded, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
-  useEffect(() => {
-    if (submitSucceeded) navigation.goBack();
-  }, [navigation, submitSucceeded]);
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  if (blockedAction === null) return null;
-  return (
-    <ConfirmSheet
-      title={t('bookmarks.form.discardTitle')}
-      message={t('bookmarks.form.discardMessage')}
-      confirmLabel={t('bookmarks.form.discard')}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
-    />
   );
 }
 
