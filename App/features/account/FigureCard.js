@@ -2,6 +2,7 @@ import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 
 /** A card around one large figure, which is the `<figure>` element of the message `figureKey`. */
 export function FigureCard({ label, figureKey, figureValues, note, children }) {
@@ -16,7 +17,9 @@ export function FigureCard({ label, figureKey, figureValues, note, children }) {
             i18nKey={figureKey}
             count={figureValues?.count}
             values={figureValues}
-            components={{ figure: <AppText variant="screenTitle" /> }}
+            components={{
+              figure: <AppText variant="screenTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />,
+            }}
           />
         </AppText>
         {children}

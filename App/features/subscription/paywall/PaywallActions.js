@@ -8,19 +8,24 @@ import { getErrorMessage } from '../../account/getErrorMessage';
 export function PaywallActions({ error, note, children }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.actions}>
-      <ErrorText message={getErrorMessage(t, error)} style={styles.centered} />
-      {children}
-      {note ? (
-        <AppText variant="caption" color="textSecondary" style={styles.centered}>
-          {note}
-        </AppText>
-      ) : null}
-    </View>
+    <>
+      <View style={styles.spacer} />
+      <View style={styles.actions}>
+        <ErrorText message={getErrorMessage(t, error)} style={styles.centered} />
+        {children}
+        {note ? (
+          <AppText variant="caption" color="textSecondary" style={styles.centered}>
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: 10, paddingTop: 16 },
+  // The limit keeps the control near the plans on a tablet.
+  spacer: { flexGrow: 1, maxHeight: 140 },
+  actions: { gap: 10, paddingTop: 16 },
   centered: { textAlign: 'center' },
 });
