@@ -1,5 +1,6 @@
 import { UNDO_TIMEOUT_MS } from '../components/undoTimeout';
-import { createTimestamp, selectHasSynced } from './replicaSlice';
+import { selectSyncedCollections } from '../features/sync/syncSelectors';
+import { createTimestamp } from './replicaSlice';
 import { filterRows } from './tables/partitions';
 import {
   BOOKMARKS,
@@ -25,16 +26,17 @@ export function tombstoneBookmarks(ids) {
       url: null,
       deleted: true,
       updatedAt: dispatch(createTimestamp(row.updatedAt)),
-      isPending: true,
+      isPending: selectSyncedCollections(getState()).bookmarks,
     }));
     dispatch(upsertRows(BOOKMARKS, tombstones));
   };
 }
 
 function tombstoneHistoryEntries(ids) {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const updatedAt = dispatch(createTimestamp());
-    const tombstones = ids.map((id) => ({ id, deleted: true, updatedAt, isPending: true }));
+    const isPending = selectSyncedCollections(getState()).history;
+    const tombstones = ids.map((id) => ({ id, deleted: true, updatedAt, isPending }));
     dispatch(upsertRows(HISTORY_TOMBSTONES, tombstones));
     dispatch(removeRows(HISTORY_ENTRIES, ids));
   };
@@ -67,13 +69,13 @@ export function commitInterruptedDeletions(schema) {
   };
 }
 
-/** Drops old tombstones or Clear ranges on a device that has never synced, where nothing else would. */
+/** Drops the old tombstones or Clear ranges that are not queued for sync, which drops the others once they are sent. */
 export function pruneTombstones(schema) {
   return (dispatch, getState) => {
-    if (selectHasSynced(getState())) return;
     const cutoffTime = dispatch(createTimestamp()) - UNSYNCED_TOMBSTONE_RETENTION_MS;
 
-    const isExpired = (row) => (row.deleted || schema === HISTORY_CLEARS) && row.updatedAt < cutoffTime;
+    const isExpired = (row) =>
+      (row.deleted || schema === HISTORY_CLEARS) && !row.isPending && row.updatedAt < cutoffTime;
     const expiredIds = filterRows(selectPartitions(getState(), schema), isExpired).map((row) => row.id);
     dispatch(removeRows(schema, expiredIds));
   };

@@ -1,27 +1,27 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** How this device's copy of bookmarks and history relates to the server's. */
+/** How this device's clock relates to the server's. */
 export const replicaSlice = createSlice({
   name: 'replica',
-  initialState: { clockOffsetMs: 0, hasSynced: false },
+  initialState: { clockOffsetMs: 0, clockCheckedAt: null },
   reducers: {
     /** The payload is the server's time minus the device's. */
     setClockOffset(state, { payload: clockOffsetMs }) {
       state.clockOffsetMs = clockOffsetMs;
     },
-    /** While true, tombstones do not expire, because the server may hold the rows that they delete. */
-    setHasSynced(state, { payload: hasSynced }) {
-      state.hasSynced = hasSynced;
+    /** The payload is the server's time at which the offset was last known to be right. */
+    setClockCheckedAt(state, { payload: clockCheckedAt }) {
+      state.clockCheckedAt = clockCheckedAt;
     },
   },
   selectors: {
     selectClockOffsetMs: (state) => state.clockOffsetMs,
-    selectHasSynced: (state) => state.hasSynced,
+    selectClockCheckedAt: (state) => state.clockCheckedAt,
   },
 });
 
-export const { setClockOffset, setHasSynced } = replicaSlice.actions;
-export const { selectClockOffsetMs, selectHasSynced } = replicaSlice.selectors;
+export const { setClockOffset, setClockCheckedAt } = replicaSlice.actions;
+export const { selectClockOffsetMs, selectClockCheckedAt } = replicaSlice.selectors;
 
 /** The source of every time in a row. Returns the corrected time, raised if necessary to pass `previousTimestamp`. */
 export function createTimestamp(previousTimestamp = -1) {

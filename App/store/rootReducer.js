@@ -8,6 +8,8 @@ import { savedPagesSlice } from '../features/savedPages/savedPagesSlice';
 import { settingsSlice } from '../features/settings/settingsSlice';
 import { readingTotalsSlice } from '../features/start/readingTotalsSlice';
 import { subscriptionSlice } from '../features/subscription/subscriptionSlice';
+import { syncRunSlice } from '../features/sync/syncRunSlice';
+import { syncSlice } from '../features/sync/syncSlice';
 import { tabLoadsSlice } from '../features/tabs/tabLoadsSlice';
 import { tabsSlice } from '../features/tabs/tabsSlice';
 import { replicaSlice } from './replicaSlice';
@@ -27,6 +29,8 @@ export const rootReducer = combineSlices(
   settingsSlice,
   storageSlice,
   subscriptionSlice,
+  syncRunSlice,
+  syncSlice,
   tabLoadsSlice,
   tabsSlice,
   undoableDeletionsSlice,

@@ -2,6 +2,7 @@ import { addBookmark, editBookmark } from '../features/bookmarks/bookmarkThunks'
 import { recordVisit } from '../features/history/recordVisit';
 import { selectSavedPages, upsertSavedPage } from '../features/savedPages/savedPagesSlice';
 import { selectSettings, updateSettings } from '../features/settings/settingsSlice';
+import { selectCursor } from '../features/sync/syncSlice';
 import { createEntry, selectActiveTab, selectTabs, showEntry } from '../features/tabs/tabsSlice';
 import { addTab, discardTabs } from '../features/tabs/tabThunks';
 import { createFault, createMemoryKeyValueStore } from '../testing/createMemoryKeyValueStore';
@@ -50,6 +51,7 @@ describe('format version 1', () => {
     expect(selectSettings(state)).toMatchObject({ textSize: 21, appearance: 'dark' });
     expect(selectActiveTab(state)).toMatchObject({ entry: { title: 'Moon' }, backStack: [{ url: null }] });
     expect(selectSavedPages(state)).toMatchObject([{ title: 'Bread' }]);
+    expect(selectCursor(state, 'bookmarks')).toBe(12);
   });
 
   test('opens the tables', async () => {

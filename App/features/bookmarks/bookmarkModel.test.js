@@ -1,9 +1,10 @@
 import { validate as isUuid } from 'uuid';
 import { UNDO_TIMEOUT_MS } from '../../components/undoTimeout';
 import { deleteRowWithUndo } from '../../store/deletionThunks';
-import { setClockOffset, setHasSynced } from '../../store/replicaSlice';
+import { setClockOffset } from '../../store/replicaSlice';
+import { filterRows } from '../../store/tables/partitions';
 import { BOOKMARKS, DAY_MS } from '../../store/tables/tableSchemas';
-import { selectPendingRows, selectRow } from '../../store/tables/tablesSlice';
+import { selectPartitions, selectPendingRows, selectRow } from '../../store/tables/tablesSlice';
 import {
   createBookmarkRow,
   createFolderRow,
@@ -12,6 +13,7 @@ import {
   openStore,
   reopenStore,
 } from '../../testing/openStore';
+import { grantConsent } from '../sync/syncSlice';
 import { selectBookmarkCount, selectRecentBookmarks } from './bookmarkSelectors';
 import {
   addBookmark,
@@ -32,6 +34,8 @@ const TREE = [
 ];
 
 const getPendingRows = (store) => selectPendingRows(store.getState(), BOOKMARKS);
+const getTombstones = (store) =>
+  filterRows(selectPartitions(store.getState(), BOOKMARKS), (row) => row.deleted);
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
@@ -172,7 +176,7 @@ describe('deleting', () => {
 
     store.dispatch(deleteFolder('Science'));
 
-    expect(getPendingRows(store)).toMatchObject(
+    expect(getTombstones(store)).toMatchObject(
       ['Science', 'Oceans', 'Tides'].map((id) => ({ id, deleted: true, title: '', url: null })),
     );
   });
@@ -182,10 +186,10 @@ describe('deleting', () => {
 
     store.dispatch(deleteRowWithUndo(BOOKMARKS, 'Bread'));
     jest.advanceTimersByTime(UNDO_TIMEOUT_MS - 1);
-    expect(getPendingRows(store)).toEqual([]);
+    expect(getTombstones(store)).toEqual([]);
     jest.advanceTimersByTime(2000);
 
-    expect(getPendingRows(store)).toMatchObject([{ id: 'Bread', deleted: true }]);
+    expect(getTombstones(store)).toMatchObject([{ id: 'Bread', deleted: true }]);
   });
 
   test('completes at the next launch if the app ends during Undo', async () => {
@@ -193,7 +197,7 @@ describe('deleting', () => {
 
     store.dispatch(deleteRowWithUndo(BOOKMARKS, 'Bread'));
 
-    expect(getPendingRows(await reopenStore(store))).toMatchObject([{ id: 'Bread', deleted: true }]);
+    expect(getTombstones(await reopenStore(store))).toMatchObject([{ id: 'Bread', deleted: true }]);
   });
 
   test('everything leaves no URL in storage', async () => {
@@ -205,19 +209,19 @@ describe('deleting', () => {
   });
 
   test.each([
-    { hasSynced: false, dayCount: 29, expectedCount: 4 },
-    { hasSynced: false, dayCount: 31, expectedCount: 0 },
-    { hasSynced: true, dayCount: 400, expectedCount: 4 },
+    { isSynced: false, dayCount: 29, expectedCount: 4 },
+    { isSynced: false, dayCount: 31, expectedCount: 0 },
+    { isSynced: true, dayCount: 400, expectedCount: 4 },
   ])(
-    'keeps $expectedCount tombstones after $dayCount days when hasSynced is $hasSynced',
-    async ({ hasSynced, dayCount, expectedCount }) => {
+    'keeps $expectedCount tombstones after $dayCount days when isSynced is $isSynced',
+    async ({ isSynced, dayCount, expectedCount }) => {
       const store = await openStore({ bookmarks: TREE });
-      store.dispatch(setHasSynced(hasSynced));
+      if (isSynced) store.dispatch(grantConsent('user'));
       await store.dispatch(deleteAllBookmarks());
 
       jest.setSystemTime(NOW + dayCount * DAY_MS);
 
-      expect(getPendingRows(await reopenStore(store))).toHaveLength(expectedCount);
+      expect(getTombstones(await reopenStore(store))).toHaveLength(expectedCount);
     },
   );
 });

@@ -12,7 +12,7 @@ import { getEndPosition, getInsertionPositions } from './positions';
 export const MAX_BOOKMARK_COUNT = 20_000;
 
 /** Returns `row` with `changes`, marked as a local edit. */
-function reviseRow(row, changes) {
+export function reviseRow(row, changes) {
   return (dispatch) => ({
     ...row,
     ...changes,

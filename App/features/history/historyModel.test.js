@@ -10,6 +10,7 @@ import {
   reopenStore,
 } from '../../testing/openStore';
 import { countPageRead, selectReadingTotals } from '../start/readingTotalsSlice';
+import { grantConsent } from '../sync/syncSlice';
 import { clearHistory } from './historyThunks';
 import { recordVisit } from './recordVisit';
 
@@ -21,6 +22,12 @@ const historyEntries = [
   createHistoryEntry('Midnight', { visitedAt: MIDNIGHT }),
   createHistoryEntry('Yesterday', { visitedAt: MIDNIGHT - 1 }),
 ];
+
+async function openSyncingStore(options) {
+  const store = await openStore(options);
+  store.dispatch(grantConsent('user'));
+  return store;
+}
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
@@ -35,7 +42,7 @@ test('records a visit as a pending entry', async () => {
 });
 
 test('replaces a deleted entry with a tombstone that has no URL or title', async () => {
-  const store = await openStore({ historyEntries });
+  const store = await openSyncingStore({ historyEntries });
 
   store.dispatch(deleteRowWithUndo(HISTORY_ENTRIES, 'Recent'));
   await jest.advanceTimersByTimeAsync(10_000);
@@ -47,7 +54,7 @@ test('replaces a deleted entry with a tombstone that has no URL or title', async
 });
 
 test('prunes to the newest 50,000 entries, with no tombstones', async () => {
-  const store = await openStore({
+  const store = await openSyncingStore({
     historyEntries: Array.from({ length: 50_099 }, (_, index) =>
       createHistoryEntry(`E${index}`, { visitedAt: NOW - (index + 1) * 60_000 }),
     ),
@@ -88,7 +95,7 @@ describe('clearing', () => {
     ['today', ['Yesterday'], MIDNIGHT],
     ['all', [], 0],
   ])('%s leaves %j and one pending range', async (range, expectedTitles, startAt) => {
-    const store = await openStore({ historyEntries });
+    const store = await openSyncingStore({ historyEntries });
 
     await store.dispatch(clearHistory(range));
 

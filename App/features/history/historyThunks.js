@@ -3,6 +3,7 @@ import { createTimestamp } from '../../store/replicaSlice';
 import { flushStorage, loadHistory, removeCorruptValues } from '../../store/storageThunks';
 import { HISTORY_CLEARS, HISTORY_ENTRIES } from '../../store/tables/tableSchemas';
 import { insertRows, removeRows } from '../../store/tables/tablesSlice';
+import { selectSyncedCollections } from '../sync/syncSelectors';
 import { clearNavigationData } from '../tabs/tabThunks';
 import { selectHistory } from './historySelectors';
 import { searchHistory } from './searchHistory';
@@ -36,7 +37,8 @@ export function clearHistory(range) {
     const [newestEntry] = searchHistory(selectHistory(getState()), '', 1);
     const endAt = newestEntry?.visitedAt > dispatch(createTimestamp()) ? newestEntry.visitedAt : requestedAt;
     const startAt = getRangeStart(range, requestedAt);
-    const clear = { id: createUuid(), startAt, endAt, updatedAt: requestedAt, isPending: true };
+    const isPending = selectSyncedCollections(getState()).history;
+    const clear = { id: createUuid(), startAt, endAt, updatedAt: requestedAt, isPending };
     dispatch(insertRows(HISTORY_CLEARS, [clear]));
     dispatch(removeEntriesInRange(clear));
     if (range === 'all') await dispatch(removeCorruptValues([HISTORY_ENTRIES.name, 'tabs']));

@@ -15,6 +15,7 @@ export const PERSISTED_SLICES = [
   { name: 'savedPages', list: { field: 'pages', isValidItem: isValidSavedPage } },
   { name: 'settings' },
   { name: 'subscription' },
+  { name: 'sync' },
   { name: 'tabs', list: { field: 'tabs', isValidItem: isValidTab, prepareItem: limitTabSize } },
   { name: 'undoableDeletions' },
 ];
