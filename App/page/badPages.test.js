@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPageText } from './getPageText';
 import { MAX_BLOCK_LENGTH, MAX_INDENT_DEPTH, MAX_QUOTE_DEPTH } from './pageModel';

@@ -1,4 +1,5 @@
-function getBlockText(block) {
+/** The text of one block. The cells of a table row are joined by one tab. */
+export function getBlockText(block) {
   return block.type === 'tableRow' ? block.cells.map((cell) => cell.text).join('\t') : block.text;
 }
 

@@ -4,6 +4,7 @@ import { getPageText } from './getPageText';
 import { countSkippedRequests } from './metadata/countSkippedRequests';
 import { readMetadata } from './metadata/readMetadata';
 import { findRegions } from './regions/findRegions';
+import { markHeadline } from './regions/markHeadline';
 import { buildTree } from './tree/buildTree';
 
 const MAX_NOTICE_BLOCK_COUNT = 5;
@@ -34,8 +35,7 @@ export function parsePage(html, { url }) {
   confirmFootnotes(blocks, anchors);
   const { regions, headlineIndex } = findRegions(content, metadata);
 
-  if (blocks[headlineIndex]?.type === 'paragraph')
-    Object.assign(blocks[headlineIndex], { type: 'heading', level: 1 });
+  if (headlineIndex !== -1) markHeadline(blocks[headlineIndex], url);
 
   return {
     title: metadata.title || metadata.socialTitle || (blocks[headlineIndex]?.text ?? ''),

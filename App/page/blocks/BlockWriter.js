@@ -29,7 +29,8 @@ export class BlockWriter {
     /** Media met inside a paragraph or a table, which follow it so that they don't cut it in two. */
     this.pendingMedia = [];
     this.pendingAnchors = [];
-    this.mediaSources = new Set();
+    /** The block index at which each media source was last shown. */
+    this.mediaIndexes = new Map();
     this.nextGroupId = 0;
     /** Equals `inline.writeCount` right after an empty line element of a listing. */
     this.blankLineWriteCount = -1;
@@ -46,6 +47,7 @@ export class BlockWriter {
     this.form = null;
     /** In a table cell, a summary or a listing, block elements break lines and start no block. */
     this.isSingleBlock = false;
+    this.blockGap = Gap.LINE_BREAK;
   }
 
   addBlock(type, { text, runs } = NO_CONTENT) {
@@ -82,7 +84,7 @@ export class BlockWriter {
   /** Turns the buffered text into a block, at the edge of a block element. */
   endBlock() {
     if (this.isSingleBlock) {
-      this.inline.addGap(Gap.LINE_BREAK);
+      this.inline.addGap(this.blockGap);
       return;
     }
     if (this.inline.text !== '') this.addText(this.inline.take());
@@ -145,8 +147,9 @@ export class BlockWriter {
   }
 
   /** Calls `render`, and returns all the text that it wrote as the content of one block. */
-  captureContent(render) {
+  captureContent(render, blockGap = Gap.LINE_BREAK) {
     this.isSingleBlock = true;
+    this.blockGap = blockGap;
     render();
     this.isSingleBlock = false;
     return this.inline.take();

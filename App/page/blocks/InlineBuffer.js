@@ -4,6 +4,16 @@ import { Gap, getSeparator, removeUnspacedSegmentBreaks } from './wordBoundaries
 
 export const NO_RUNS = Object.freeze([]);
 
+/** Editors split one link in two within a word, while a script's buttons all link to '#'. */
+function areSeparateLinks(first, second) {
+  return (
+    first !== null &&
+    second !== null &&
+    first !== second &&
+    (first.href !== second.href || first.href === '#')
+  );
+}
+
 /** Collects the text and runs of one block. White space is written only once text follows it. */
 export class InlineBuffer {
   constructor() {
@@ -68,7 +78,7 @@ export class InlineBuffer {
     if (this.isPreformatted) {
       return gap === Gap.LINE_BREAK && text[0] !== '\n' && !lastText.endsWith('\n') ? '\n' : '';
     }
-    if (gap < Gap.SPACE && link !== null && lastLink !== null && link.href !== lastLink.href) return ' ';
+    if (gap < Gap.SPACE && areSeparateLinks(lastLink, link)) return ' ';
     // Syntax highlighters wrap each token of inline code in an element.
     if (gap === Gap.NONE || (gap <= Gap.ADJACENT_ELEMENTS && this.style & RunStyle.CODE)) return '';
     return getSeparator(gap, lastText, text);

@@ -3,10 +3,10 @@
 
 // Punctuation between items that would be set in one row, invisible characters and icon fonts.
 const DECORATION_ONLY = /^[\s|/\\·•›»«‹<>×✕,.:;()[\]\-–—→←\u00ad\u200b-\u200f\u2060\ue000-\uf8ff]+$/;
-const AD_LABEL =
-  /^\W*(?:advertisement|(?:story|article) continues (?:below|after)[\w ]*|anzeige|publicidade?|publicité)\W*$/i;
+const EMPTY_SLOT_LABEL =
+  /^\W*(?:advertisement|loading ?(?:\.\.\.|…)|(?:story|article) continues (?:below|after)[\w ]*|anzeige|publicidade?|publicité)\W*$/i;
 const MAX_DECORATION_LENGTH = 5;
-const MAX_AD_LABEL_LENGTH = 45;
+const MAX_SLOT_LABEL_LENGTH = 45;
 const MAX_REPEAT_DISTANCE = 8;
 const MIN_REPEATED_CAPTION_LENGTH = 15;
 /** Galleries repeat a caption in full and cut short. */
@@ -14,7 +14,7 @@ const CAPTION_PREFIX_LENGTH = 60;
 
 export function isFiller({ text, runs }) {
   if (text.length <= MAX_DECORATION_LENGTH) return DECORATION_ONLY.test(text) && !runs[0]?.href;
-  return text.length <= MAX_AD_LABEL_LENGTH && runs.length === 0 && AD_LABEL.test(text);
+  return text.length <= MAX_SLOT_LABEL_LENGTH && runs.length === 0 && EMPTY_SLOT_LABEL.test(text);
 }
 
 /** Whether `text` repeats the caption of the same picture in `blocks`, from index `minIndex` on. */

@@ -10,6 +10,7 @@ const MIN_CONTENT_BUTTON_LENGTH = 25;
 function addFormBlock(writer) {
   if (writer.form === null || writer.form.isAdded || writer.isSingleBlock) return;
   writer.endBlock();
+  writer.marker = null;
   writer.addBlock('form').form = writer.form.form;
   writer.form.isAdded = true;
 }

@@ -1,8 +1,12 @@
 import { getChildElements } from '../tree/element';
-import { BLOCK, HEADING, MEDIA } from '../tree/tags';
+import { BLOCK, HEADING, LIST, MEDIA, PREFORMATTED, TABLE_PART } from '../tree/tags';
 import { Gap } from './wordBoundaries';
 
 const BULLETS = ['•', '◦', '▪'];
+const ROW_CLASS =
+  /inline|horizontal|flat|pairs|meta|attribution|actions|buttons|pagina|page-?nav|tags|crumb/i;
+const MAX_ROW_LENGTH = 120;
+const MAX_LONE_ITEM_LENGTH = 40;
 const ROMAN_NUMERALS = Object.entries({
   m: 1000,
   cm: 900,
@@ -70,7 +74,36 @@ function isCard({ descendantFlags, textLength, children }) {
   return textLength === 0 || ((descendantFlags & BLOCK) !== 0 && !hasOwnText);
 }
 
+/** Short lists of details, tags or actions, which a style sheet would set in one line. */
+function isRow({ name, attributes, children, descendantFlags, textLength }, writer) {
+  if (attributes.class === undefined || textLength > MAX_ROW_LENGTH || writer.isSingleBlock) return false;
+  if (descendantFlags & (HEADING | LIST | PREFORMATTED | TABLE_PART)) return false;
+  const isLoneItem =
+    name === 'ul' && writer.list === null && children.length === 1 && textLength <= MAX_LONE_ITEM_LENGTH;
+  return isLoneItem || ROW_CLASS.test(attributes.class);
+}
+
+function renderRow({ children }, writer, renderChildren) {
+  function renderItems() {
+    for (const child of children) {
+      if (child.name === 'li' || child.name === 'dt') writer.inline.addGap(Gap.LIST_ITEM);
+      renderChildren({ children: [child] }, writer);
+    }
+  }
+  const content = writer.captureContent(renderItems, Gap.SPACE);
+  if (content.text !== '') writer.addText(content);
+}
+
+export function renderDefinitionList(element, writer, renderChildren) {
+  if (isRow(element, writer)) renderRow(element, writer, renderChildren);
+  else renderChildren(element, writer);
+}
+
 export function renderList(element, writer, renderChildren) {
+  if (isRow(element, writer)) {
+    renderRow(element, writer, renderChildren);
+    return;
+  }
   const outerList = writer.list;
   writer.list = {
     depth: outerList === null ? 0 : outerList.depth + 1,
@@ -94,7 +127,8 @@ export function renderListItem(element, writer, renderChildren) {
   const { list, inline } = writer;
   const marker = takeMarker(element, list);
   if (writer.isSingleBlock) {
-    if (element.textLength > 0 && !inline.isPreformatted && !(element.descendantFlags & BLOCK)) {
+    const startsLine = writer.blockGap === Gap.LINE_BREAK && !inline.isPreformatted;
+    if (startsLine && element.textLength > 0 && !(element.descendantFlags & BLOCK)) {
       inline.write(marker);
       inline.addGap(Gap.SPACE);
     }

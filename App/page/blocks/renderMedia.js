@@ -10,10 +10,13 @@ import { collapseWhitespace, findDescendant } from '../tree/element';
 const MAX_ICON_SIZE = 64;
 const MAX_SPACER_SIZE = 10;
 const MIN_PHOTO_WIDTH = 250;
+const MAX_DUPLICATE_DISTANCE = 30;
 const MAX_LABEL_LENGTH = 300;
 
 const DECORATION_FILE =
-  /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])/i;
+  /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])|^(?:icon|arrow|bullet|divider|underline).*\.(?:gif|png|svg)$/i;
+const CONTENT_HASH = /[\da-f]{16,64}[-_]|[-_.][\da-f]{16,64}/g;
+const SIZE_SUFFIX = /-\d+x\d+(?=\.)|(?<=\.(?:jpe?g|png|webp))\?.*/;
 const DECORATION_CLASS = /(?:^|[\s_-])(?:icon|avatar|gravatar|spinner)(?![a-z])/i;
 const TEXT_IMAGE_CLASS = /emoji|emoticon|smil(?:ey|ie)|latex|math/i;
 const EMOJI_ONLY = /^(?:[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f){1,32}$/;
@@ -32,6 +35,10 @@ function getFileName(url) {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
+function getFileLabel(url) {
+  return decodeUrlPart(getFileName(url).slice(-MAX_LABEL_LENGTH)).replace(CONTENT_HASH, '');
+}
+
 function getAuthorLabel({ attributes }) {
   return collapseWhitespace(attributes.alt || attributes['aria-label'] || attributes.title || '');
 }
@@ -40,7 +47,7 @@ function createMedia(kind, element, src, link) {
   return {
     kind,
     src,
-    label: (getAuthorLabel(element) || decodeUrlPart(getFileName(src))).slice(0, MAX_LABEL_LENGTH),
+    label: getAuthorLabel(element).slice(0, MAX_LABEL_LENGTH) || getFileLabel(src),
     href: link === null ? null : link.href,
     width: getDeclaredSize(element, 'width'),
     height: getDeclaredSize(element, 'height'),
@@ -68,13 +75,26 @@ function isDecoration(image, { src, width, height }) {
   );
 }
 
+/** Responsive layouts put several crops of one picture side by side, and show one of them. */
+function isResizedCopy({ src }, previousMedia) {
+  return (
+    previousMedia !== undefined && src.replace(SIZE_SUFFIX, '') === previousMedia.src.replace(SIZE_SUFFIX, '')
+  );
+}
+
 /** Adds `media` unless the page has already shown it, as a `noscript` copy of a lazy image does. */
 function addOnce(media, defaultSource, writer) {
-  const { mediaSources, inline } = writer;
+  const { blocks, mediaIndexes, inline } = writer;
   if (inline.link !== null) inline.link.hasMedia = true;
-  if (mediaSources.has(media.src) || mediaSources.has(`${defaultSource} ${media.label}`)) return;
-  mediaSources.add(media.src);
-  if (defaultSource !== '') mediaSources.add(`${defaultSource} ${media.label}`);
+  // A thumbnail far above, perhaps in a collapsed menu, must not stand in for the picture itself.
+  const isRecent = (source) => blocks.length - mediaIndexes.get(source) <= MAX_DUPLICATE_DISTANCE;
+  if (
+    isRecent(media.src) ||
+    isRecent(defaultSource) ||
+    isResizedCopy(media, blocks[blocks.length - 1]?.media)
+  )
+    return;
+  mediaIndexes.set(media.src, blocks.length).set(defaultSource || media.src, blocks.length);
   writer.addMedia(media);
 }
 

@@ -2,7 +2,7 @@ import { RunStyle } from '../pageModel';
 import { renderListing, renderContainer } from './renderCode';
 import { renderButton, renderControl, renderForm, renderLabel } from './renderForm';
 import { renderFrame, renderLink } from './renderLink';
-import { renderIndented, renderList, renderListItem } from './renderList';
+import { renderDefinitionList, renderIndented, renderList, renderListItem } from './renderList';
 import { renderMath } from './renderMath';
 import { renderImage, renderPicture, renderPlayer } from './renderMedia';
 import { renderLayoutCell, renderLayoutRow, renderTable } from './renderTable';
@@ -49,6 +49,7 @@ const RENDERERS_BY_NAMES = {
   a: renderLink,
   frame: renderFrame,
   'ul ol menu dir': renderList,
+  dl: renderDefinitionList,
   li: renderListItem,
   dd: renderIndented,
   'pre listing plaintext xmp': renderListing,

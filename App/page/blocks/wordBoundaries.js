@@ -13,6 +13,8 @@ export const Gap = Object.freeze({
   SEGMENT_BREAK: 4,
   SPACE: 5,
   LINE_BREAK: 6,
+  /** Between the items of a list that is set in one line. */
+  LIST_ITEM: 7,
 });
 
 const UNSPACED_RANGES = '\\u2e80-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff00-\\uff9f';
@@ -37,7 +39,7 @@ function classifyCharacter(character) {
   if (character !== character.toLowerCase()) return 'uppercase';
   if (':;!?)%…'.includes(character)) return 'closing';
   if ('.,'.includes(character)) return 'point';
-  if ('($€£'.includes(character)) return 'opening';
+  if ('($€£#'.includes(character)) return 'opening';
   return '|•·'.includes(character) ? 'separator' : 'other';
 }
 
@@ -51,16 +53,17 @@ function separatesAdjacentElements(previous, next, nextText) {
     case 'lowercase':
       return previous === 'digit' || previous === 'closing';
     case 'digit':
-      return previous !== 'digit' && previous !== 'point';
+      return previous !== 'point' && (previous !== 'digit' || nextText.length > 1);
     default:
       return next === 'opening';
   }
 }
 
-/** Returns what to write between `previousText` and `nextText`: '', ' ' or '\n'. */
+/** Returns what to write between `previousText` and `nextText`. */
 export function getSeparator(gap, previousText, nextText) {
   if (gap === Gap.SPACE) return ' ';
   if (gap === Gap.LINE_BREAK) return '\n';
+  if (gap === Gap.LIST_ITEM) return ' · ';
   const previousCharacter = previousText[previousText.length - 1];
   if (gap === Gap.SEGMENT_BREAK) {
     return isUnspacedCharacter(previousCharacter) && isUnspacedCharacter(nextText[0]) ? '' : ' ';
@@ -68,6 +71,7 @@ export function getSeparator(gap, previousText, nextText) {
   const previous = classifyCharacter(previousCharacter);
   const next = classifyCharacter(nextText[0]);
   if (gap === Gap.ADJACENT_ELEMENTS) return separatesAdjacentElements(previous, next, nextText) ? ' ' : '';
+  if (previous === 'closing' && next === 'lowercase') return ' ';
   const startsWord = next === 'uppercase' && nextText.length > 2;
   return startsWord && (previous === 'lowercase' || previous === 'closing' || previous === 'digit')
     ? ' '

@@ -1,3 +1,5 @@
+import { hasHidingClass } from '../blocks/visibility';
+
 function invertTable(table) {
   return new Map(
     Object.entries(table).flatMap(([kind, keys]) => keys.split(/\s+/).map((key) => [key, kind])),
@@ -23,22 +25,20 @@ const KINDS_BY_WORD = invertTable({
   comments: 'comment comments commentlist respond',
   footer: 'footer copyright',
   other:
-    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature disclaimer cart minicart reviews postprofile',
+    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature disclaimer cart minicart reviews ',
 });
 
 /** Class names that describe a state or a topic of the content, such as `has-sidebar` and `tag-cookies`. */
 const MODIFIER_PREFIX = /^(?:has|no|with|without|is|tag|category|topic)[-_]|[:[]/;
 /** A longer id is made from a heading's words, and names no role. */
 const MAX_ID_LENGTH = 24;
-const HIDING_CLASSES = new Set(['hidden', 'hide', 'd-none', 'is-hidden', 'sr-only', 'visually-hidden']);
-const RESPONSIVE_DISPLAY_CLASS = /(?::|\bd-\w\w-)(?:block|flex|grid|inline|table)/;
 
 function classifyName(name) {
-  if (MODIFIER_PREFIX.test(name)) return null;
+  if (name === 'side') return 'sidebar';
   const words = name.match(/[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g) ?? [];
   for (let index = 0; index < words.length; index += 1) {
     const kind = KINDS_BY_WORD.get(words[index].toLowerCase());
-    if (kind !== undefined) return kind;
+    if (kind !== undefined) return MODIFIER_PREFIX.test(name) ? null : kind;
   }
   return null;
 }
@@ -47,9 +47,12 @@ function classifyNames(names, cache) {
   const tokens = names.split(' ');
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (HIDING_CLASSES.has(token) && !RESPONSIVE_DISPLAY_CLASS.test(names)) return 'hidden';
-    if (!cache.has(token)) cache.set(token, classifyName(token));
-    if (cache.get(token) !== null) return cache.get(token);
+    let kind = cache.get(token);
+    if (kind === undefined) {
+      kind = classifyName(token);
+      cache.set(token, kind);
+    }
+    if (kind !== null) return kind;
   }
   return null;
 }
@@ -66,6 +69,7 @@ export function getLandmarkKind({ name, attributes }) {
  * @param {Map<string, string | null>} cache Results by class name, shared by one page's calls.
  */
 export function getNamedKind({ attributes }, cache) {
+  if (attributes.class && hasHidingClass(attributes.class)) return 'hidden';
   const classKind = attributes.class ? classifyNames(attributes.class, cache) : null;
   return (
     classKind ??

@@ -29,7 +29,7 @@ function holdsMostProse(section, kind, maxShare, layout) {
   const proseLength = totals.getProseLength(section);
   // The legal text of a cookie notice or a footer can outweigh a short page.
   const followsContent =
-    layout.headlineIndex !== -1 && totals.getTextLength(getLead(section, layout)) >= MIN_CONTENT_LENGTH;
+    layout.headlineIndex !== -1 && totals.getTextLength(getLead(section, layout)) >= MIN_CONTENT_LENGTH / 2;
   if (followsContent && (kind === 'cookieNotice' || (kind === 'footer' && proseLength < MAX_FOOTER_LENGTH)))
     return false;
   return proseLength > MIN_CONTENT_LENGTH && proseLength > maxShare * totals.getProseLength(rootSection);

@@ -1,4 +1,4 @@
-import { TABLE_PART } from '../tree/tags';
+import { LIST, TABLE_PART } from '../tree/tags';
 import { getHeadingKind } from './getHeadingKind';
 import { collapseRange, findRanges, visitSections } from './layout';
 
@@ -14,14 +14,29 @@ const MIN_GALLERY_BLOCK_COUNT = 5;
 const IMAGE_HREF = /\.(?:jpe?g|png|webp|gif)/i;
 const GALLERY_CLASS = /gallery|slideshow/i;
 
-function isLinkList(section, { totals }) {
+/** A plain list after a colon or a heading of its own is the author's: sources, downloads, further reading. */
+function isIntroduced({ element, start }, { blocks, kinds, headlineIndex }) {
+  const previous = blocks[start - 1];
+  if (
+    !(element.flags & LIST) ||
+    element.attributes.class ||
+    start - 1 <= headlineIndex ||
+    kinds[start - 1] !== null
+  )
+    return false;
+  return (previous.type === 'heading' || previous.text.endsWith(':')) && getHeadingKind(previous) === null;
+}
+
+function isLinkList(section, layout) {
+  const { totals } = layout;
   const { element, start, end } = section;
   return (
     end - start >= 2 &&
     totals.getLinkCount(section) >= MIN_LINK_COUNT &&
     totals.getLinkDensity(section) > MIN_LINK_DENSITY &&
     element.name !== 'p' &&
-    !(element.flags & TABLE_PART)
+    !(element.flags & TABLE_PART) &&
+    !isIntroduced(section, layout)
   );
 }
 

@@ -10,7 +10,8 @@ const MIN_BODY_PROSE_SHARE = 0.7;
 const MIN_DECLARED_BODY_LENGTH = 300;
 const MIN_BODY_LENGTH = 1500;
 /** With more text than this between the headline and the body, the body is not the whole content. */
-const MAX_LEAD_LENGTH = 1500;
+const MAX_DECLARED_LEAD_LENGTH = 1500;
+const MAX_LEAD_LENGTH = 600;
 
 /**
  * Finds the main content: an article's body where the page has one, else the part of the page that
@@ -38,6 +39,6 @@ export function findContent(layout) {
   const isArticle =
     proseLength >= (isDeclaredArticle ? MIN_DECLARED_BODY_LENGTH : MIN_BODY_LENGTH) &&
     proseLength >= MIN_BODY_PROSE_SHARE * totals.getTextLength(body) &&
-    totals.getTextLength(lead) <= MAX_LEAD_LENGTH;
+    totals.getTextLength(lead) <= (isDeclaredArticle ? MAX_DECLARED_LEAD_LENGTH : MAX_LEAD_LENGTH);
   return { section: isArticle ? body : main, isArticle };
 }

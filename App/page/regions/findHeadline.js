@@ -3,6 +3,7 @@ import { containsIndex, getEnclosingSections } from './layout';
 
 const MAX_HEADLINE_LENGTH = 300;
 const MIN_PARAGRAPH_HEADLINE_LENGTH = 15;
+const MIN_DISTINCT_TITLE_LENGTH = 40;
 const MIN_SHARED_WORD_SHARE = 0.65;
 const MIN_TITLE_SHARE = 0.5;
 /** How many blocks after a candidate are searched for the prose that it heads. */
@@ -16,7 +17,7 @@ const SCORES = {
   topLevel: 2,
   wholeTitle: 3,
   exactTitle: 1,
-  paragraphTitle: 2,
+  shortParagraph: 2,
   fullLead: 0.5,
   allProseBefore: -4,
   link: -0.3,
@@ -42,6 +43,18 @@ function getTitleShare(words, textLength, title) {
   return sharedLength >= MIN_SHARED_WORD_SHARE * textLength ? Math.min(sharedLength / title.length, 1) : 0;
 }
 
+/** Whether a paragraph is most of `title`, or `title` with a little more, such as its source. */
+function repeatsTitle(text, title) {
+  if (text.length <= title.length) {
+    return text.length * 2 > title.length && text[1] === title[1] && title.startsWith(foldText(text));
+  }
+  return (
+    title.length >= MIN_DISTINCT_TITLE_LENGTH &&
+    text.length < title.length * 1.5 &&
+    foldText(text).includes(title)
+  );
+}
+
 function scoreText({ type, level, text }, titles) {
   if (type === 'heading') {
     const foldedText = foldText(text);
@@ -54,9 +67,8 @@ function scoreText({ type, level, text }, titles) {
       (titles.includes(foldedText) ? SCORES.exactTitle : 0)
     );
   }
-  const startsTitle = (title) =>
-    text.length <= title.length && text.length * 2 > title.length && title.startsWith(foldText(text));
-  return titles.some(startsTitle) ? SCORES.paragraphTitle : 0;
+  if (!titles.some((title) => repeatsTitle(text, title))) return 0;
+  return text.length >= MIN_DISTINCT_TITLE_LENGTH ? SCORES.wholeTitle : SCORES.shortParagraph;
 }
 
 function scoreContext(blocks, index, totals) {

@@ -1,6 +1,7 @@
 import { BlockTotals } from './BlockTotals';
 import { collapseBeforeContent, expandByline } from './contentStart';
 import { collapseLandmarks, collapseNamedSections } from './collapseBoilerplate';
+import { collapseRepeats } from './collapseRepeats';
 import { collapseTeasers } from './collapseTeasers';
 import { findContent } from './findContent';
 import { findHeadline } from './findHeadline';
@@ -17,7 +18,8 @@ const MIN_EXPANDED_SHARE = 0.2;
 const MIN_DIVISIBLE_LENGTH = 1000;
 
 const MIN_HIDDEN_PAGE_LENGTH = 2000;
-const MIN_HIDDEN_PAGE_SHARE = 0.9;
+const MIN_HIDDEN_TEXT_SHARE = 0.6;
+const MIN_HIDDEN_PROSE_SHARE = 0.95;
 
 function hasForumMarkup(rootSection) {
   let isFound = false;
@@ -29,15 +31,12 @@ function hasForumMarkup(rootSection) {
 }
 
 /** Some pages hide all their content until a script has loaded. That content is shown. */
-function collapseHiddenRanges(layout, ranges) {
-  const { totals, rootSection, headlineIndex } = layout;
-  for (const range of ranges) {
-    const isContent =
-      containsIndex(range, headlineIndex) ||
-      totals.getProseLength(range) >
-        Math.max(MIN_HIDDEN_PAGE_LENGTH, MIN_HIDDEN_PAGE_SHARE * totals.getProseLength(rootSection));
-    if (!isContent) layout.kinds.fill('hidden', range.start, range.end);
-  }
+function isHiddenPage(range, { totals, rootSection, headlineIndex }) {
+  if (containsIndex(range, headlineIndex)) return true;
+  if (totals.getTextLength(range) < MIN_HIDDEN_PAGE_LENGTH) return false;
+  return headlineIndex === -1
+    ? totals.getTextLength(range) > MIN_HIDDEN_TEXT_SHARE * totals.getTextLength(rootSection)
+    : totals.getProseLength(range) > MIN_HIDDEN_PROSE_SHARE * totals.getProseLength(rootSection);
 }
 
 /** The rules that guess from names and text, as opposed to reading what the markup declares. */
@@ -57,6 +56,7 @@ function collapseAroundContent(layout, isShortPage) {
   totals.excludeCollapsed(kinds);
 
   collapseTeasers(layout, content);
+  if (!content.isArticle) collapseRepeats(layout);
   totals.excludeCollapsed(kinds);
 }
 
@@ -85,7 +85,9 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
   layout.headlineIndex = headlineIndex;
 
   const isShortPage = totals.getTextLength(rootSection) < MIN_DIVISIBLE_LENGTH;
-  collapseHiddenRanges(layout, hiddenRanges);
+  for (const range of hiddenRanges) {
+    if (!isHiddenPage(range, layout)) kinds.fill('hidden', range.start, range.end);
+  }
   collapseLandmarks(layout);
   totals.excludeCollapsed(kinds);
 

@@ -7,6 +7,9 @@ const VAGUE_KIND_WEIGHTS = { other: 0.1, hidden: 0.2, media: 0.2 };
 /** A reader looks for comments, so this many name a region whatever else it holds. */
 const MIN_COMMENT_BLOCK_COUNT = 12;
 
+const MAX_PANEL_TITLE_LENGTH = 150;
+const MIN_PANEL_COUNT = 3;
+
 function getDominantKind({ kinds, blocks }, { start, end }) {
   const weights = new Map();
   for (let index = start; index < end; index += 1) {
@@ -18,6 +21,9 @@ function getDominantKind({ kinds, blocks }, { start, end }) {
   if (weights.get('comments') >= MIN_COMMENT_BLOCK_COUNT) return 'comments';
   if (end === kinds.length && weights.has('footer')) weights.delete('menu');
   const [kind] = [...weights].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  // A table of contents or a card's last line is not the site's menu or footer.
+  const isMisplaced = (kind === 'menu' || kind === 'footer') && start > 0 && end < kinds.length;
+  if (isMisplaced) return 'other';
   return kind === 'other' ? (getHeadingKind(blocks[start]) ?? kind) : kind;
 }
 
@@ -29,10 +35,22 @@ function createRegion(kind, range, { blocks, totals }) {
   return { kind, start: range.start, end: range.end, linkCount: totals.getLinkCount(range), mediaCount };
 }
 
+/** The hidden panels of an accordion, each under a short title that can serve as its row. */
+function findAccordionPanels({ blocks, kinds, headlineIndex }) {
+  const isTitle = ({ type, text, runs }) =>
+    (type === 'heading' || type === 'paragraph') &&
+    text.length <= MAX_PANEL_TITLE_LENGTH &&
+    runs.every(({ href }) => href === null || href[0] === '#');
+  const panels = findRanges(kinds.length, (index) => kinds[index] === 'hidden').filter(
+    ({ start }) => start - 1 > headlineIndex && kinds[start - 1] === null && isTitle(blocks[start - 1]),
+  );
+  return panels.length >= MIN_PANEL_COUNT ? panels : [];
+}
+
 /** Keeps the outermost `details` whose summary is expanded, because regions don't nest. */
 function selectDetails(detailsRanges, kinds) {
   let previousEnd = 0;
-  return [...detailsRanges]
+  return detailsRanges
     .sort((first, second) => first.start - second.start)
     .filter(({ start, end }) => {
       if (start <= previousEnd || kinds[start - 1] !== null) return false;
@@ -50,8 +68,8 @@ function selectDetails(detailsRanges, kinds) {
  */
 export function mergeRegions(layout, detailsRanges) {
   const { kinds, blocks } = layout;
-  const detailsRegions = selectDetails(detailsRanges, kinds).map((range) =>
-    createRegion('details', range, layout),
+  const detailsRegions = selectDetails([...detailsRanges, ...findAccordionPanels(layout)], kinds).map(
+    (range) => createRegion('details', range, layout),
   );
   for (const { start, end } of detailsRegions) {
     blocks[start - 1].type = 'summary';

@@ -3,9 +3,11 @@ import { collapseRange, containsIndex, findRanges } from './layout';
 
 const MAX_ABSORBED_BLOCK_COUNT = 2;
 const MAX_ISLAND_LENGTH = 100;
+const MIN_CONTENT_LENGTH = 300;
+const MIN_FOOTER_BLOCK_COUNT = 10;
 const MAX_TINY_BLOCK_COUNT = 3;
 const MAX_TINY_LENGTH = 150;
-const MAX_LINE_LENGTH = 30;
+const MAX_LINE_LENGTH = 45;
 const MIN_MEDIA_RUN_LENGTH = 4;
 
 function findCollapsedRanges({ kinds }) {
@@ -34,19 +36,46 @@ function absorbEdges(layout) {
   }
 }
 
-/** Joins two collapsed ranges across a few stray labels, once the content has begun. */
-function collapseIslands(layout) {
-  const { blocks, kinds, totals, headlineIndex } = layout;
+/** Stray labels before the first menu, or between collapsed ranges once the prose has ended. */
+function isIsland(range, { kinds, totals, headlineIndex }) {
+  const { start, end } = range;
+  const isBoilerplate = (kind) => kind !== undefined && kind !== 'hidden' && kind !== 'media';
+  if (containsIndex(range, headlineIndex) || !isBoilerplate(kinds[end])) return false;
+  if (totals.getTextLength(range) > MAX_ISLAND_LENGTH || totals.getProseLength(range) > 0) return false;
+  const followingLength = totals.getTextLength({ start: end, end: kinds.length });
+  if (start === 0) return kinds[end] === 'menu' && followingLength > MAX_ISLAND_LENGTH;
+  const precedingLength = totals.getProseLength({ start: 0, end: start });
+  return (
+    isBoilerplate(kinds[start - 1]) &&
+    followingLength <= MAX_ISLAND_LENGTH &&
+    precedingLength > MIN_CONTENT_LENGTH
+  );
+}
+
+/** Dialogs, trackers' leftovers and small print that follow the site's footer. */
+function followsFooter(range, { kinds, totals }) {
+  const { start } = range;
+  const footerKinds = kinds
+    .slice(Math.max(start - MIN_FOOTER_BLOCK_COUNT, 0), start)
+    .filter((kind) => kind === 'footer');
+  return (
+    footerKinds.length === MIN_FOOTER_BLOCK_COUNT &&
+    totals.getTextLength({ start, end: kinds.length }) * 2 < totals.getTextLength({ start: 0, end: start })
+  );
+}
+
+function collapseLeftovers(layout) {
+  const { kinds, headlineIndex, isDiscussion } = layout;
   for (const range of findRanges(kinds.length, (index) => kinds[index] === null)) {
-    const neighbours = [kinds[range.start - 1], kinds[range.end]];
-    const isIsland =
-      neighbours.every((kind) => kind !== undefined && kind !== 'hidden' && kind !== 'media') &&
-      !containsIndex(range, headlineIndex) &&
-      totals.getTextLength(range) <= MAX_ISLAND_LENGTH &&
-      totals.getProseLength(range) === 0 &&
-      totals.getProseLength({ start: 0, end: range.start }) >
-        totals.getProseLength({ start: range.end, end: blocks.length });
-    if (isIsland) collapseRange(layout, 'other', range);
+    if (isIsland(range, layout)) collapseRange(layout, 'other', range);
+    if (
+      range.end === kinds.length &&
+      range.start > headlineIndex &&
+      !isDiscussion &&
+      followsFooter(range, layout)
+    ) {
+      collapseRange(layout, 'footer', range);
+    }
   }
 }
 
@@ -81,7 +110,7 @@ function collapseMediaRuns(layout) {
 
 /** Adjusts the marks so that the page has few rows and no leftovers between them. */
 export function tidyCollapsedRanges(layout) {
-  collapseIslands(layout);
+  collapseLeftovers(layout);
   expandTinyRanges(layout);
   absorbEdges(layout);
   collapseMediaRuns(layout);

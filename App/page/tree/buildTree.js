@@ -33,8 +33,7 @@ const HEADING_NAMES = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
 /** A tokenizer handler with the HTML standard's error recovery, as far as that affects text. */
 class TreeBuilder {
-  constructor(hasNul) {
-    this.hasNul = hasNul;
+  constructor() {
     this.root = createElement('html', BLOCK, {});
     this.stack = new OpenElementStack(this.root);
     this.indexedElements = [];
@@ -96,7 +95,7 @@ class TreeBuilder {
       return;
     }
     const { element } = this.stack.top;
-    appendChild(element, this.hasNul ? source.replaceAll('\0', '') : source);
+    appendChild(element, source.includes('\0') ? source.replaceAll('\0', '') : source);
     element.textLength += length;
   }
 
@@ -230,7 +229,7 @@ class TreeBuilder {
  * @returns {Tree}
  */
 export function buildTree(html) {
-  const builder = new TreeBuilder(html.includes('\0'));
+  const builder = new TreeBuilder();
   tokenize(html, builder);
   builder.closeFrom(1);
   insertStreamedSegments(builder.streamedSegments, builder.indexedElements);

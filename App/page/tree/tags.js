@@ -18,8 +18,9 @@ export const MAIN = 1 << 12;
 export const NAVIGATION = 1 << 13;
 
 export const ROOT = 1 << 14;
+export const LIST = 1 << 15;
 /** Never shown, and so only listed in `Tree.indexedElements`. */
-export const METADATA = 1 << 15;
+export const METADATA = 1 << 16;
 
 const NAMES_BY_FLAG = [
   [ROOT, 'body head html'],
@@ -39,6 +40,7 @@ const NAMES_BY_FLAG = [
   [TABLE_PART, 'caption table tbody td tfoot th thead tr'],
   [HEADING, 'h1 h2 h3 h4 h5 h6'],
   [LINK, 'a'],
+  [LIST, 'dl ol ul'],
   [MAIN, 'main'],
   [NAVIGATION, 'nav'],
   [MEDIA, 'amp-img audio img picture video'],
