@@ -60,6 +60,8 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-extraneous-dependencies': 'error',
+      // fast-check documents its default import, as in `fc.assert`.
+      'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
       'max-lines': ['error', 300],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
