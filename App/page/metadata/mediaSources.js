@@ -2,14 +2,15 @@ import { getChildElements, getKeyword } from '../tree/element';
 
 /** The width in pixels of a phone's column at twice the density. */
 const TARGET_WIDTH = 720;
-const LAZY_SOURCE_ATTRIBUTES = ['data-src', 'data-lazy-src', 'data-original', 'data-lazy', 'data-url'];
+
 const SRCSET_CANDIDATE = /([^\s,]\S*[^\s,])(?:\s+([\d.]+)([wx]))?/g;
 
 /** Returns `value` trimmed when a request could load it, else ''. */
 export function getRequestUrl(value) {
   if (value === undefined) return '';
   const url = value.trim();
-  const hasOtherScheme = !url.startsWith('http') && /^(?:data|blob|about|javascript):|^#/i.test(url);
+  const hasOtherScheme =
+    url[0] !== 'h' && url[0] !== '/' && /^(?:(?:data|blob|about|javascript):|#)/i.test(url);
   return hasOtherScheme || url.includes('{') ? '' : url;
 }
 
@@ -34,11 +35,13 @@ function getSrcsetSource({ attributes }) {
 
 /** The one source that an element names, where a script's lazy source replaces the stand-in `src`. */
 export function getDefaultSource({ attributes }) {
-  for (let index = 0; index < LAZY_SOURCE_ATTRIBUTES.length; index += 1) {
-    const url = getRequestUrl(attributes[LAZY_SOURCE_ATTRIBUTES[index]]);
-    if (url !== '' && /[./]/.test(url)) return url;
-  }
-  return getRequestUrl(attributes.src);
+  const lazyUrl = getRequestUrl(
+    attributes['data-src'] ??
+      attributes['data-lazy-src'] ??
+      attributes['data-original'] ??
+      attributes['data-lazy'],
+  );
+  return lazyUrl.includes('/') || lazyUrl.includes('.') ? lazyUrl : getRequestUrl(attributes.src);
 }
 
 function getSourceElements(element) {

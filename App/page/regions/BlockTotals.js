@@ -34,7 +34,7 @@ function measureBlock(block) {
 export class BlockTotals {
   constructor(blocks) {
     this.blockMeasures = blocks.map(measureBlock);
-    this.textLengths = new Array(blocks.length + 1).fill(0);
+    this.textLengths = new Int32Array(blocks.length + 1);
     this.linkLengths = this.textLengths.slice();
     this.linkCounts = this.textLengths.slice();
     this.proseLengths = this.textLengths.slice();

@@ -15,6 +15,8 @@ const MAX_PROSE_LENGTHS = { menu: 600, share: 200, other: 2000 };
 
 const MAX_PROSE_LINK_DENSITY = 0.25;
 
+const FORUM_TYPE = /schema\.org\/(?:DiscussionForumPosting|QAPage)/i;
+
 function holdsContent(section, { headlineIndex }) {
   const { flags, descendantFlags } = section.element;
   return containsIndex(section, headlineIndex) || ((flags | descendantFlags) & MAIN) !== 0;
@@ -88,6 +90,8 @@ export function collapseNamedSections(layout) {
   visitSections(layout.rootSection, (section) => {
     const { element, start } = section;
     if (kinds[start] !== null && totals.getTextLength(section) === 0) return true;
+    if (element.attributes.itemtype && FORUM_TYPE.test(element.attributes.itemtype))
+      layout.isDiscussion = true;
     const kind = element.flags & HEADING ? null : getNamedKind(element, layout.nameCache);
     if (kind === null || holdsContent(section, layout)) return false;
     if (kind === 'comments') layout.isDiscussion ||= startsDiscussion(section, layout);

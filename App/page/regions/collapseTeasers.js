@@ -86,9 +86,10 @@ function isInertForm({ element, start, end }, { blocks }) {
   return element.name === 'form' && !blocks.slice(start, end).some(({ type }) => type === 'form');
 }
 
-function getClutterKind(section, layout, isArticle) {
+function getClutterKind(section, layout, { section: body, isArticle }) {
   const headingKind = getHeadingKind(layout.blocks[section.start]);
   if (headingKind !== null || !isArticle) return headingKind;
+  if (section.end <= body.start && isTeaser(section, layout)) return 'related';
   if (isInertForm(section, layout)) return 'other';
   return isLinkList(section, layout) || isTeaserGroup(section, layout) ? 'related' : null;
 }
@@ -109,16 +110,23 @@ function collapseLooseLinks(layout, maxLength) {
 }
 
 /** Collapses the small sections within the content that lead away from it. */
-export function collapseTeasers(layout, { section: content, isArticle }) {
+export function collapseTeasers(layout, content) {
+  const { isArticle } = content;
   const { totals, headlineIndex } = layout;
-  const maxLength = MAX_CLUTTER_SHARE * totals.getTextLength(content);
+  const maxLength = MAX_CLUTTER_SHARE * totals.getTextLength(content.section);
   visitSections(layout.rootSection, (section) => {
     const textLength = totals.getTextLength(section);
     if (textLength === 0 || section.end - section.start < 2) return true;
-    if (section.start <= headlineIndex || (textLength > maxLength && section.end > content.start))
+    // A heading such as "Related stories" is surer evidence than the look of a section.
+    const maxSectionLength =
+      getHeadingKind(layout.blocks[section.start]) === 'related' ? maxLength * 2 : maxLength;
+    if (
+      section.start <= headlineIndex ||
+      (textLength > maxSectionLength && section.end > content.section.start)
+    )
       return false;
     const galleryRest = isArticle ? getGalleryRest(section, layout) : null;
-    const kind = galleryRest === null ? getClutterKind(section, layout, isArticle) : 'media';
+    const kind = galleryRest === null ? getClutterKind(section, layout, content) : 'media';
     if (kind !== null) collapseRange(layout, kind, galleryRest ?? section);
     return kind !== null;
   });

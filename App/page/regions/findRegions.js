@@ -5,11 +5,10 @@ import { collapseRepeats } from './collapseRepeats';
 import { collapseTeasers } from './collapseTeasers';
 import { findContent } from './findContent';
 import { findHeadline } from './findHeadline';
-import { collapseRange, containsIndex, visitSections } from './layout';
+import { collapseRange, containsIndex } from './layout';
 import { mergeRegions } from './mergeRegions';
 import { tidyCollapsedRanges } from './tidyCollapsedRanges';
 
-const FORUM_TYPE = /schema\.org\/(?:DiscussionForumPosting|QAPage)/i;
 /** The guesses are undone when they leave less text than this, and less than this share of it. */
 const MIN_EXPANDED_LENGTH = 800;
 const MIN_EXPANDED_ARTICLE_LENGTH = 300;
@@ -20,15 +19,6 @@ const MIN_DIVISIBLE_LENGTH = 1000;
 const MIN_HIDDEN_PAGE_LENGTH = 2000;
 const MIN_HIDDEN_TEXT_SHARE = 0.6;
 const MIN_HIDDEN_PROSE_SHARE = 0.95;
-
-function hasForumMarkup(rootSection) {
-  let isFound = false;
-  visitSections(rootSection, ({ element: { attributes } }) => {
-    isFound ||= attributes.itemtype !== undefined && FORUM_TYPE.test(attributes.itemtype);
-    return isFound;
-  });
-  return isFound;
-}
 
 /** Some pages hide all their content until a script has loaded. That content is shown. */
 function isHiddenPage(range, { totals, rootSection, headlineIndex }) {
@@ -56,7 +46,7 @@ function collapseAroundContent(layout, isShortPage) {
   totals.excludeCollapsed(kinds);
 
   collapseTeasers(layout, content);
-  if (!content.isArticle) collapseRepeats(layout);
+  if (!content.isArticle && !layout.isDeclaredArticle) collapseRepeats(layout);
   totals.excludeCollapsed(kinds);
 }
 
@@ -79,7 +69,7 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
     headlineIndex: -1,
     nameCache: new Map(),
     isDeclaredArticle: metadata.isDeclaredArticle,
-    isDiscussion: hasForumMarkup(rootSection),
+    isDiscussion: false,
   };
   const headlineIndex = findHeadline(layout, hiddenRanges, metadata);
   layout.headlineIndex = headlineIndex;

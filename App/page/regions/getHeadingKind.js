@@ -1,5 +1,5 @@
 const MAX_HEADING_LENGTH = 40;
-const MAX_LABEL_LENGTH = 25;
+const MAX_LABEL_LENGTH = 30;
 
 const OPENINGS_BY_KIND = {
   related: [
