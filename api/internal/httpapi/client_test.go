@@ -143,6 +143,11 @@ func (r response) expectStatus(expected int) {
 	}
 }
 
+func (r response) expectBody(expected string) {
+	r.t.Helper()
+	assertEqual(r.t, string(bytes.TrimSpace(r.body)), expected)
+}
+
 func (r response) expectError(expectedStatus int, expectedCode string) {
 	r.t.Helper()
 	r.expectStatus(expectedStatus)

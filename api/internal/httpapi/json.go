@@ -1,12 +1,14 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"net/http"
 	"strconv"
+	"sync"
 
 	"pilcrow/api/internal/apperror"
 )
@@ -15,6 +17,9 @@ const (
 	maxBodyBytes     = 64 << 10
 	maxPushBodyBytes = 8 << 20
 )
+
+// responseBuffers spares each sync page an allocation of its whole size.
+var responseBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 func readJSON(w http.ResponseWriter, r *http.Request, maxBytes int64, target any) error {
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxBytes))
@@ -36,14 +41,16 @@ func readJSON(w http.ResponseWriter, r *http.Request, maxBytes int64, target any
 
 // writeJSON returns an error only if nothing was written.
 func writeJSON(w http.ResponseWriter, status int, value any) error {
-	body, err := json.Marshal(value)
-	if err != nil {
+	body := responseBuffers.Get().(*bytes.Buffer)
+	defer responseBuffers.Put(body)
+	body.Reset()
+	if err := json.NewEncoder(body).Encode(value); err != nil {
 		return fmt.Errorf("encode response of type=%T: %w", value, err)
 	}
 	w.Header().Set("Content-Type", "application/json")
-	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
+	w.Header().Set("Content-Length", strconv.Itoa(body.Len()))
 	w.Header().Set("Cache-Control", "no-store")
 	w.WriteHeader(status)
-	_, _ = w.Write(body) // A failure means that the client has disconnected.
+	_, _ = body.WriteTo(w) // A failure means that the client has disconnected.
 	return nil
 }

@@ -20,7 +20,7 @@ func TestUnexpectedFailureRevealsNoDetail(t *testing.T) {
 
 			api.wrapHandler(handler).ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, "/", nil))
 
-			const expected = `{"code":"internal_error","message":"unexpected server error"}`
+			const expected = `{"code":"internal_error","message":"unexpected server error"}` + "\n"
 			if recorder.Code != http.StatusInternalServerError || recorder.Body.String() != expected {
 				t.Errorf("status=%d body=%s, expected 500 and %s", recorder.Code, recorder.Body, expected)
 			}

@@ -42,7 +42,7 @@ func TestPullWithoutChangesKeepsCursor(t *testing.T) {
 	device := startServer(t).signInSubscriber(readerEmail)
 	device.pushEntries(newEntry(1, 100))
 
-	assertEqual(t, string(device.get("/sync?since=1").body),
+	device.get("/sync?since=1").expectBody(
 		`{"bookmarks":[],"historyEntries":[],"historyClears":[],"cursor":1,"hasMore":false,"serverTime":1800000000000}`)
 }
 

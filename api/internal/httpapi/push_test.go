@@ -37,6 +37,14 @@ func TestPushRefusesMoreThanFiveHundredRows(t *testing.T) {
 	result.expectError(http.StatusRequestEntityTooLarge, "request_too_large")
 }
 
+func TestPushRefusesMoreThanEightMebibytes(t *testing.T) {
+	device := startServer(t).signInSubscriber(readerEmail)
+
+	result := device.post("/sync", rawBody(strings.Repeat(" ", 8<<20)+"{}"))
+
+	result.expectError(http.StatusRequestEntityTooLarge, "request_too_large")
+}
+
 func TestRepeatedPushChangesNothing(t *testing.T) {
 	server := startServer(t)
 	device := server.signInSubscriber(readerEmail)

@@ -129,9 +129,7 @@ func TestNoEndpointWritesAnotherUsersRows(t *testing.T) {
 	server := startServer(t)
 	owner := server.createPopulatedAccount(readerEmail)
 	owner.pushBookmarks(newBookmark(5, 6, 100))
-	readOwnerState := func() []string {
-		return []string{string(owner.get("/quota").body), string(owner.get("/entitlement").body), string(owner.get("/sync").body)}
-	}
+	readOwnerState := func() []any { return []any{owner.getQuota(), owner.getEntitlement(), owner.pull(0)} }
 	expected := readOwnerState()
 
 	other := server.createPopulatedAccount(otherEmail)

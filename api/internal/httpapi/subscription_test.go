@@ -19,7 +19,7 @@ func TestSubscriptionReceiptGrantsPlus(t *testing.T) {
 
 	result := device.restoreSubscription(device.newSubscriptionClaims("quarterly", 90*day))
 
-	assertEqual(t, string(result.body),
+	result.expectBody(
 		`{"plusActive":true,"plan":"quarterly","expiresAt":1807776000000,"mcpBalance":0,"serverTime":1800000000000}`)
 }
 
