@@ -96,6 +96,16 @@ test('rotation keeps the position', async ({ device, page, network }) => {
   await expectTopNear(getHeading(page, 'Day 301'), (await getTop(page.getByTestId('reader'))) + 40, 26);
 });
 
+test('a jump deep into a very long page mounts about a screenful', async ({ device, page, network }) => {
+  const entries = Array.from({ length: 30_000 }, (_, index) => `<p id="entry-${index}">Entry ${index}.</p>`);
+  network.setResponse(LOG_URL, { body: entries.join('') });
+
+  await device.openAddress(`${LOG_URL}#entry-10000`);
+
+  await expect(page.getByText('Entry 10000.')).toBeInViewport();
+  expect(await page.getByText(/^Entry/).count()).toBeLessThan(100);
+});
+
 test('the rows of a wide table scroll sideways together', async ({ device, page, network }) => {
   const createRow = (tagName, rowName) =>
     `<tr>${Array.from({ length: 12 }, (_, column) => `<${tagName}>${rowName}:${column}`).join('')}`;

@@ -1,4 +1,4 @@
-import { getPageText } from '../../page/getPageText';
+import { getBlockText } from '../../page/getPageText';
 
 /**
  * @typedef {object} TextIndex
@@ -25,10 +25,6 @@ export function foldText(text) {
   // İ is the only character whose lower-case form is longer.
   const lowerCaseText = text.replaceAll('İ', 'i').toLowerCase();
   return EQUIVALENT_CHARACTERS.reduce((result, [from, to]) => result.replaceAll(from, to), lowerCaseText);
-}
-
-function getBlockText(block) {
-  return block.text || getPageText({ blocks: [block] }, { includeCollapsed: true });
 }
 
 /** A match may continue into the next chunk of a split paragraph or line of code, and into no other block. */

@@ -5,10 +5,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useTypography } from './ReaderContext';
 import { ReaderRow } from './ReaderRow';
 import { isRegionExpanded, selectExpansion } from './readerSlice';
-import { buildRows } from './rows';
+import { buildRows, findRowIndex } from './rows';
 import { positionEntryAtFragment } from './scrolling/positionThunks';
 
 const END_PADDING = 40;
+const ROW_COUNT_AFTER_JUMP = 200;
 
 const getItemKey = (row) => String(row.key);
 const getItemType = (row) => row.type;
@@ -26,6 +27,15 @@ function useExpandedRows({ id, pageLoad: { page } }) {
   );
 }
 
+/**
+ * FlashList corrects its estimated offsets 250 rows per render, so after a jump it would render its way through all
+ * the rows that follow. They are left out until the list has settled, which also keeps the first screen fast.
+ */
+function truncateRows(rows, jump) {
+  const end = jump === null ? rows.length : findRowIndex(rows, jump.rowKey) + ROW_COUNT_AFTER_JUMP;
+  return end < rows.length ? rows.slice(0, end) : rows;
+}
+
 /** The virtualized rows of a page, scrolled to the position of `entry`. */
 export function ReaderList({
   pageView,
@@ -38,6 +48,8 @@ export function ReaderList({
   const dispatch = useDispatch();
   const typography = useTypography();
   const rows = useExpandedRows(pageView);
+  const [jump, setJump] = useState({ rowKey: 0 });
+  const listedRows = useMemo(() => truncateRows(rows, jump), [rows, jump]);
   const listRef = useRef(null);
   // The list lays out its top first, which must not flash by on the way to another position.
   const [isHidden, setIsHidden] = useState(
@@ -49,10 +61,13 @@ export function ReaderList({
     scrollController.setEntryId(entry.id);
     scrollController.restorePosition();
   }, [dispatch, scrollController, pageView, entry, rows, typography]);
+  useLayoutEffect(() => {
+    if (jump !== null) scrollController.completeJump();
+  }, [scrollController, jump]);
   useEffect(() => scrollController.stopFollowing, [scrollController]);
 
   function handleLoad() {
-    scrollController.attachList(listRef.current);
+    scrollController.attachList(listRef.current, setJump);
     setIsHidden(false);
   }
 
@@ -71,7 +86,7 @@ export function ReaderList({
       <FlashList
         ref={listRef}
         testID="reader"
-        data={rows}
+        data={listedRows}
         extraData={typography}
         keyExtractor={getItemKey}
         getItemType={getItemType}

@@ -33,7 +33,8 @@ export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, wi
   const { listing, chunkIndex } = block;
   const isFirst = chunkIndex === 0;
   const isLast = chunkIndex === listing.chunkCount - 1;
-  const contentWidth = getListingWidth(listing, format, useTypography());
+  const typography = useTypography();
+  const contentWidth = getListingWidth(listing, format, typography);
   const { sharedOffset, revealX } = useSidewaysOffset({
     groupId: listing.id,
     viewportWidth: width,
@@ -78,7 +79,7 @@ export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, wi
           style={styles.copyButton}
           pressedStyle={styles.copyButtonPressed}
         >
-          <View style={styles.copyIcon}>
+          <View style={[styles.copyIcon, { height: format.lineHeight * typography.fontScale }]}>
             <Icon icon={Copy} size={16} color="textSecondary" />
           </View>
         </IconButton>
@@ -94,8 +95,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   lines: { paddingHorizontal: PADDING },
   firstLines: { paddingTop: PADDING },
   lastLines: { paddingBottom: PADDING },
-  copyButton: { position: 'absolute', top: 0, right: 0 },
+  copyButton: { position: 'absolute', top: 0, right: 0, justifyContent: 'flex-start', paddingTop: PADDING },
   copyButtonPressed: { transform: [{ scale: 0.8 }] },
   // Covers the first line only.
-  copyIcon: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 3, backgroundColor: colors.fill },
+  copyIcon: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
 }));

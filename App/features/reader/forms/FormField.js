@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { PagedCard } from '../sheets/PagedCard';
 import { isCheckable } from './getSubmissionUrl';
 
-const CHECKED_ICONS = { checkbox: SquareCheck, radio: CircleDot };
+const CHECKED_ICONS = { checkbox: SquareCheck, radio: CircleCheck };
 const UNCHECKED_ICONS = { checkbox: Square, radio: Circle };
 
 /** One visible field of a page's form. `onChange` takes its changed properties. */

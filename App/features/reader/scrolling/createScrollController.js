@@ -14,6 +14,7 @@ const MAX_VISIBLE_VIEWPORT_FRACTION = 0.7;
 export function createScrollController(scrollPositions) {
   const detectDirection = createDirectionDetector();
   let list = null;
+  let onJumpChange = null;
   let entryId = null;
   let settleTimer = null;
   /** Null unless the list is following the position. */
@@ -30,28 +31,26 @@ export function createScrollController(scrollPositions) {
   function stopFollowing() {
     clearTimeout(settleTimer);
     targetOffset = null;
+    onJumpChange?.(null);
+  }
+
+  function startFollowing() {
+    clearTimeout(settleTimer);
+    settleTimer = setTimeout(stopFollowing, SETTLE_TIMEOUT_MS);
+    targetOffset = getScrollOffset(list, getPosition());
   }
 
   function followPosition() {
-    const offset = getScrollOffset(list, getPosition());
-    if (offset !== targetOffset) {
-      clearTimeout(settleTimer);
-      settleTimer = setTimeout(stopFollowing, SETTLE_TIMEOUT_MS);
-      targetOffset = offset;
-    }
-    list.scrollToOffset({ offset, animated: false });
+    if (getScrollOffset(list, getPosition()) !== targetOffset) startFollowing();
+    list.scrollToOffset({ offset: targetOffset, animated: false });
   }
 
   function restorePosition() {
     if (list === null) return;
-    const { rowKey, viewportFraction } = getPosition();
-    // The offset of a distant row is an estimate. `scrollToIndex` measures the rows around it before it scrolls.
-    if (!isRowVisible(rowKey)) {
-      const viewOffset = -list.getWindowSize().height * viewportFraction;
-      list.scrollToIndex({ index: findRowIndex(list.props.data, rowKey), viewOffset, animated: false });
-    }
-    stopFollowing();
-    followPosition();
+    const { rowKey } = getPosition();
+    startFollowing();
+    if (isRowVisible(rowKey)) followPosition();
+    else onJumpChange({ rowKey });
   }
 
   function scrollToMatch(rowKey, rowFraction) {
@@ -63,10 +62,24 @@ export function createScrollController(scrollPositions) {
     restorePosition,
     stopFollowing,
 
-    /** Takes the FlashList ref once the list has its first layout. */
-    attachList(loadedList) {
+    /**
+     * Takes the FlashList ref once the list has its first layout. `handleJumpChange` receives `{ rowKey }` when the
+     * position is off screen, and null once the list has settled. Answer the former with `completeJump`.
+     */
+    attachList(loadedList, handleJumpChange) {
       list = loadedList;
-      if (getPosition() !== TOP_POSITION) restorePosition();
+      onJumpChange = handleJumpChange;
+      if (getPosition() === TOP_POSITION) stopFollowing();
+      else restorePosition();
+    },
+
+    /** The offset of a distant row is an estimate. `scrollToIndex` measures the rows around it before it scrolls. */
+    completeJump() {
+      if (list === null) return;
+      const { rowKey, viewportFraction } = getPosition();
+      const viewOffset = -list.getWindowSize().height * viewportFraction;
+      list.scrollToIndex({ index: findRowIndex(list.props.data, rowKey), viewOffset, animated: false });
+      followPosition();
     },
 
     /** An entry that has no position yet takes over that of the previous entry. */

@@ -28,7 +28,7 @@ export function FootnoteSheet({ href, onClose }) {
   // A sheet renders outside the Reader, so the contexts are provided again.
   return (
     <Sheet title={t('reader.footnote.title')} onClose={onClose}>
-      <ReaderContext value={{ ...reader, openLink }}>
+      <ReaderContext value={{ ...reader, openLink, revealLine: () => {} }}>
         <TypographyContext value={{ ...typography, columnWidth, margin: 0 }}>
           <View onLayout={({ nativeEvent }) => setColumnWidth(nativeEvent.layout.width)} style={styles.note}>
             {rows.map((row) => (

@@ -1,15 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Initial } from '../../../components/Initial';
 import { Touchable } from '../../../components/Touchable';
 import { getDisplayHost } from '../../../network/displayUrl';
 import { RunStyle } from '../../../page/pageModel';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { RADII } from '../../../theme/tokens';
+import { selectIsFindOpen } from '../../find/findSlice';
 import { useReader, useTypography } from '../../reader/ReaderContext';
 import { RichText } from '../../reader/text/RichText';
 import { createTextFormat } from '../../reader/typography';
 
+const SNIPPET_LINE_COUNT = 3;
 const ADDRESS_FORMAT = { scale: 0.78, leading: 1.35, familyId: 'system', color: 'textSecondary' };
 const TITLE_FORMAT = { scale: 1.1, leading: 1.28, isBold: true, color: 'link' };
 const SNIPPET_FORMAT = { scale: 0.9, leading: 1.45 };
@@ -19,6 +22,8 @@ export const SearchResultBlock = memo(function SearchResultBlock({ block, blockI
   const styles = useStyles();
   const typography = useTypography();
   const { openLink, openSheet } = useReader();
+  // Truncation would hide matches.
+  const isTruncated = !useSelector(selectIsFindOpen);
   const { url, address, title, snippet } = block.result;
   const host = getDisplayHost(url);
   const hostRun = { start: 0, end: host.length, style: RunStyle.BOLD, href: null };
@@ -43,7 +48,7 @@ export const SearchResultBlock = memo(function SearchResultBlock({ block, blockI
           block={{ ...block, direction: 'ltr' }}
           content={{ text: address, runs: [hostRun] }}
           format={createTextFormat(typography, ADDRESS_FORMAT)}
-          numberOfLines={1}
+          numberOfLines={isTruncated ? 1 : undefined}
           style={styles.address}
         />
       </View>
@@ -57,6 +62,7 @@ export const SearchResultBlock = memo(function SearchResultBlock({ block, blockI
         <RichText
           {...textProps}
           content={snippet}
+          numberOfLines={isTruncated ? SNIPPET_LINE_COUNT : undefined}
           textOffset={block.text.length - snippet.text.length}
           format={createTextFormat(typography, SNIPPET_FORMAT)}
         />
