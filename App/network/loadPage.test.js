@@ -1,6 +1,5 @@
 import { getPageText } from '../page/getPageText';
 import {
-  createFailure,
   createFakeFetch,
   createHtmlResponse,
   createRedirect,
