@@ -1,6 +1,6 @@
 import { RunStyle } from '../pageModel';
-import { collapseWhitespace } from '../tree/element';
-import { Gap, getSeparator, removeUnspacedSegmentBreaks } from './wordBoundaries';
+import { collapseWhitespace, hasExtraWhitespace } from '../tree/element';
+import { Gap, getSeparator } from './wordBoundaries';
 
 export const NO_RUNS = Object.freeze([]);
 
@@ -20,6 +20,8 @@ export class InlineBuffer {
     this.text = '';
     this.runs = NO_RUNS;
     this.gap = Gap.NONE;
+    /** Goes before the next text, if there is any: the marker of a list item in a table cell. */
+    this.prefix = '';
     this.lastText = '';
     this.lastLink = null;
     /** Counts all writes, so that a renderer can tell whether an element produced any text. */
@@ -53,9 +55,18 @@ export class InlineBuffer {
     if (isPadded && source[0] !== trimmed[0]) this.addGap(source[0] === '\n' ? Gap.SEGMENT_BREAK : Gap.SPACE);
     if (trimmed === '') return;
 
-    this.write(collapseWhitespace(removeUnspacedSegmentBreaks(trimmed)));
+    if (hasExtraWhitespace(trimmed)) this.writeLines(trimmed);
+    else this.write(trimmed);
     if (isPadded && source[source.length - 1] !== trimmed[trimmed.length - 1]) {
       this.gap = source.includes('\n', source.trimEnd().length) ? Gap.SEGMENT_BREAK : Gap.SPACE;
+    }
+  }
+
+  writeLines(text) {
+    const lines = text.split('\n');
+    for (let index = 0; index < lines.length; index += 1) {
+      if (index > 0) this.addGap(Gap.SEGMENT_BREAK);
+      this.write(collapseWhitespace(lines[index]));
     }
   }
 
@@ -65,8 +76,9 @@ export class InlineBuffer {
     if (text === '') return;
     const previousEnd = this.text.length;
     const separator = previousEnd === 0 ? '' : this.getSeparatorBefore(text);
-    this.text += separator + text;
-    if (this.style !== 0 || this.link !== null) this.addRun(previousEnd, previousEnd + separator.length);
+    this.text += separator + this.prefix + text;
+    this.prefix = '';
+    if (this.style !== 0 || this.link !== null) this.addRun(previousEnd, this.text.length - text.length);
     this.gap = Gap.NONE;
     this.lastText = text;
     this.lastLink = this.link;

@@ -129,6 +129,9 @@ export function readForm(element) {
   if (fields.every(({ kind }) => kind === 'hidden')) return null;
 
   const button = controls.find(({ type }) => type === 'submit' || type === 'image')?.element;
+  const isScriptFilter =
+    action === '' && button === undefined && !fields.some(({ kind }) => kind === 'text' || kind === 'search');
+  if (isScriptFilter) return null;
   return {
     form: { action, fields, submitButton: readSubmitButton(button) },
     usedElements: new Set([button, ...fieldControls.map(({ label }) => label)]),

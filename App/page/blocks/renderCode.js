@@ -1,20 +1,14 @@
 import { BLOCK } from '../tree/tags';
 import { renderCaption } from './renderText';
+import { sliceContent } from './splitContent';
 import { Gap } from './wordBoundaries';
 
 const LINE_CLASS = /(?:^|\s)(?:(?:code|token|ec|cm)-)?line(?:\s|$)/;
 const MAX_CAPTION_LENGTH = 400;
 
 /** Removes the line end after `<pre>` and the white space before `</pre>`. */
-function trimListing({ text, runs }) {
-  const start = text[0] === '\n' ? 1 : 0;
-  const end = text.trimEnd().length;
-  const shiftedRuns = runs.map((run) => ({
-    ...run,
-    start: Math.max(run.start - start, 0),
-    end: Math.min(run.end, end) - start,
-  }));
-  return { text: text.slice(start, end), runs: shiftedRuns.filter((run) => run.end > run.start) };
+function trimListing(content) {
+  return sliceContent(content, content.text[0] === '\n' ? 1 : 0, content.text.trimEnd().length);
 }
 
 export function renderListing(element, writer, renderChildren) {

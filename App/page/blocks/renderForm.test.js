@@ -53,7 +53,7 @@ test('reads checkboxes and radio buttons', () => {
 
 test('labels a radio button by the text after it', () => {
   const { blocks } = parse(
-    '<form><input type="radio" name="b" value="1"> Bus <input type="radio" name="b" value="2"> Ferry</form>',
+    '<form action="/find"><input type="radio" name="b" value="1"> Bus <input type="radio" name="b" value="2"> Ferry</form>',
   );
 
   expect(blocks).toMatchObject([{ form: { fields: [{ label: 'Bus' }, { label: 'Ferry' }] } }]);
@@ -64,6 +64,7 @@ test('leaves out disabled and unnamed controls', () => {
 });
 
 test.each([
+  ['only a script submits', '<form><label>Name <input type="radio" name="a"></label></form>'],
   ['is posted', '<form method="POST"><label>Name <input name="a"></label><button>Send</button></form>'],
   [
     'asks for a password',

@@ -1,6 +1,7 @@
 import { RunStyle } from '../pageModel';
-import { findDescendant, getTextContent } from '../tree/element';
+import { getTextContent } from '../tree/element';
 import { BLOCK, HEADING } from '../tree/tags';
+import { getIconLabel } from './getIconLabel';
 
 const INERT_HREF = /^(?:javascript|data|file|content|intent):/i;
 const PERMALINK_TEXT = /^(?:[#¶§\u200b\ue000-\uf8ff]|🔗)?$/;
@@ -18,18 +19,6 @@ function getLinkStyle({ attributes, descendantFlags, textLength }, href) {
     textLength <= MAX_NOTE_REFERENCE_LENGTH &&
     NOTE_REFERENCE_NAME.test(`${attributes.role} ${attributes.class} ${attributes.rel} ${attributes.id}`);
   return isNoteReference ? RunStyle.FOOTNOTE : 0;
-}
-
-function getOwnLabel(element) {
-  const { name, attributes } = element;
-  const label = name === 'title' ? getTextContent(element) : attributes['aria-label'] || attributes.alt;
-  return (label || attributes.title || '').trim();
-}
-
-/** The accessible name of a link that shows only an icon. */
-function getIconLabel(link) {
-  const icon = findDescendant(link, (element) => getOwnLabel(element) !== '');
-  return getOwnLabel(link) || getTextContent(link) || (icon === undefined ? '' : getOwnLabel(icon));
 }
 
 /** The sign beside a heading that links to the heading itself. */

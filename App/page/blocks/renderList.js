@@ -128,11 +128,9 @@ export function renderListItem(element, writer, renderChildren) {
   const marker = takeMarker(element, list);
   if (writer.isSingleBlock) {
     const startsLine = writer.blockGap === Gap.LINE_BREAK && !inline.isPreformatted;
-    if (startsLine && element.textLength > 0 && !(element.descendantFlags & BLOCK)) {
-      inline.write(marker);
-      inline.addGap(Gap.SPACE);
-    }
+    if (startsLine) inline.prefix = `${marker} `;
     renderChildren(element, writer);
+    inline.prefix = '';
   } else if (!list?.numbering && !list?.depth && isCard(element)) {
     renderChildren(element, writer);
   } else {

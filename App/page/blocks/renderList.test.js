@@ -41,6 +41,12 @@ test('shows a list of cards without bullets', () => {
   expect(getItems('<ul><li><h3>Storm</h3></ul>')).toEqual([[0, null, 'Storm']]);
 });
 
+test('sets a short inline list in one line', () => {
+  expect(getItems('<ul class="list-inline"><li>May 4<li><div>Reply</div></ul>')).toEqual([
+    [0, null, 'May 4 · Reply'],
+  ]);
+});
+
 test('shows the state of a task list item', () => {
   expect(getItems('<ul><li><input type="checkbox" disabled checked> Moor')).toEqual([[1, '•', '☑ Moor']]);
 });

@@ -1,8 +1,9 @@
+import { replaceEvery } from '../replaceEvery';
 import { collapseWhitespace, getChildElements, getTextContent } from '../tree/element';
 import { convertToScriptCharacters, getScriptPrefix, hasScriptCharacters } from './scriptText';
 
 const SPACED_OPERATOR = /^[=<>≤≥≠≈≡∈→⇒⇔+−×±]$/;
-const INVISIBLE_OPERATORS = /[\u2061-\u2064]/g;
+const INVISIBLE_OPERATOR = /[\u2061-\u2064]/;
 const MAX_CONVERTED_LENGTH = 40;
 
 function formatScript(source = '', script) {
@@ -61,7 +62,7 @@ function formatMath(element, siblingIndex) {
 }
 
 export function renderMath(element, writer) {
-  const formula = formatMath(element, 0).replace(INVISIBLE_OPERATORS, '');
+  const formula = replaceEvery(formatMath(element, 0), INVISIBLE_OPERATOR, '');
   const text = collapseWhitespace(formula || (element.attributes.alttext ?? ''));
   if (text !== '') writer.inline.write(text);
 }

@@ -14,7 +14,7 @@ const MAX_DUPLICATE_DISTANCE = 30;
 const MAX_LABEL_LENGTH = 300;
 
 const DECORATION_FILE =
-  /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])|^(?:icon|arrow|bullet|divider|underline).*\.(?:gif|png|svg)$/i;
+  /^(?:blank|clear|pixel|px|trans(?:parent)?|1x1|loading|loader|spinner)\.|(?:^|[_-])(?:spacer|sprite|icon|favicon|avatar|placeholder)(?![a-z])|^(?:icon|arrow|bullet|check\b|tick\b|cross\b|divider|underline).*\.(?:gif|png|svg)$/i;
 const CONTENT_HASH = /[\da-f]{16,64}[-_]|[-_.][\da-f]{16,64}/g;
 const SIZE_SUFFIX = /-\d+x\d+(?=\.)|(?<=\.(?:jpe?g|png|webp))\?.*/;
 const DECORATION_CLASS = /(?:^|[\s_-])(?:icon|avatar|gravatar|spinner)(?![a-z])/i;
@@ -107,9 +107,6 @@ function addImage(image, src, writer) {
   const media = src === '' ? null : createMedia('image', image, src, writer.inline.link);
   if (media !== null && !isDecoration(image, media)) {
     addOnce(media, getDefaultSource(image), writer);
-  } else if (alt && writer.isSingleBlock && image.parent.textLength === 0 && writer.inline.text === '') {
-    // In a table cell an icon is the datum, such as a tick for "Yes".
-    writer.inline.addText(`${alt} `);
   }
 }
 

@@ -1,4 +1,5 @@
 import { MAX_INDENT_DEPTH } from '../pageModel';
+import { getIconLabel, getIconSymbol } from './getIconLabel';
 import { layOutColumns } from './tableColumns';
 import { readTableGrid } from './tableGrid';
 import { Gap } from './wordBoundaries';
@@ -6,12 +7,21 @@ import { Gap } from './wordBoundaries';
 /** The width in pixels of the spacer image that indents a reply by one level. */
 const SPACER_INDENT_WIDTH = 40;
 
+function renderCell(element, writer, renderChildren) {
+  const mediaCount = writer.pendingMedia.length;
+  renderChildren(element, writer);
+  // In a table an icon is the datum, such as a tick for "Yes".
+  if (writer.inline.text === '' && writer.pendingMedia.length === mediaCount) {
+    writer.inline.addText(getIconSymbol(element) || getIconLabel(element));
+  }
+}
+
 function addRow({ element: row, cells: gridCells }, table, writer, renderChildren) {
   if (row.attributes.id) writer.addAnchor(row.attributes.id);
   const cells = [];
   gridCells.forEach(({ element, columnIndex, columnSpan }) => {
     if (element.attributes.id) writer.addAnchor(element.attributes.id);
-    const { text, runs } = writer.captureContent(() => renderChildren(element, writer));
+    const { text, runs } = writer.captureContent(() => renderCell(element, writer, renderChildren));
     const isHeader = element.name === 'th' || row.parent.name === 'thead';
     if (text !== '') cells.push({ text, runs, columnIndex, columnSpan, isHeader });
   });

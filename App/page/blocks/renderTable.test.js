@@ -68,6 +68,8 @@ test.each([
   ['has a huge span', '<tr><th>A<th>B<tr><td colspan=1000000 rowspan=1000000>1', [['A', 'B'], ['1×2']]],
   ['has blocks in a cell', '<tr><th>A<td><p>1</p><p>2</p>', [['A', '1\n2']]],
   ['has an icon for a value', '<tr><th>A<td><img src="y.png" width=16 alt="Yes"><td>B', [['A', 'Yes', 'B']]],
+  ['has an unlabelled tick', '<tr><th>A<td><i class="fa fa-check"></i><td>B', [['A', '✓', 'B']]],
+  ['has an empty item in a cell', '<tr><th>A<td><ul><li>1<li><button>Buy</button></ul>', [['A', '• 1']]],
   ['has a hidden row', '<tr><th>A<th>B<tr hidden><td>1<td>2', [['A', 'B']]],
 ])('shows a grid for a table that %s', (_, rows, expected) => {
   expect(getGrid(`<table>${rows}</table>`)).toEqual(expected);

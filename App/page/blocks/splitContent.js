@@ -42,6 +42,12 @@ function clipRuns(runs, firstRunIndex, start, end) {
   return clippedRuns.length === 0 ? NO_RUNS : clippedRuns;
 }
 
+/** @type {(content: Content, start: number, end: number) => Content} */
+export function sliceContent({ text, runs }, start, end) {
+  const overlappingRuns = runs.filter((run) => run.end > start);
+  return { text: text.slice(start, end), runs: clipRuns(overlappingRuns, 0, start, end) };
+}
+
 function splitContent({ text, runs }, breakPoints) {
   const chunks = [];
   let runIndex = 0;

@@ -17,20 +17,11 @@ export const Gap = Object.freeze({
   LIST_ITEM: 7,
 });
 
-const UNSPACED_RANGES = '\\u2e80-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff00-\\uff9f';
-const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_RANGES}]`);
-const UNSPACED_SEGMENT_BREAK = new RegExp(
-  `([${UNSPACED_RANGES}])[ \\t]*\\n[ \\t\\n]*(?=[${UNSPACED_RANGES}])`,
-  'g',
-);
+const UNSPACED_CHARACTER = /[\u2e80-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uff9f]/;
 
 /** True for the characters of Chinese and Japanese, which put no spaces between words. */
 export function isUnspacedCharacter(character) {
   return character >= '\u2e80' && UNSPACED_CHARACTER.test(character);
-}
-
-export function removeUnspacedSegmentBreaks(text) {
-  return text.includes('\n') ? text.replace(UNSPACED_SEGMENT_BREAK, '$1') : text;
 }
 
 function classifyCharacter(character) {

@@ -1,6 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 
-import { collapseWhitespace, getKeyword, getTextContent } from '../tree/element';
+import { collapseWhitespace, getTextContent } from '../tree/element';
 
 const MAX_METADATA_LENGTH = 1000;
 const MAX_URL_LENGTH = 8192;
@@ -11,7 +11,7 @@ function normalizeText(text) {
 }
 
 function isSvgPart(element) {
-  return ['svg', 'symbol', 'g', 'path', 'defs'].includes(element.name);
+  return ['svg', 'symbol', 'g', 'defs'].includes(element.name);
 }
 
 function resolveUrl(href, baseUrl) {
@@ -29,8 +29,8 @@ function getMetaContents(elements) {
   const contents = new Map();
   elements.forEach((element) => {
     if (element.name !== 'meta' || !element.attributes.content) return;
-    const key =
-      getKeyword(element, 'property') || getKeyword(element, 'name') || getKeyword(element, 'http-equiv');
+    const { property, name, 'http-equiv': header } = element.attributes;
+    const key = (property || name || header || '').toLowerCase();
     if (!contents.has(key)) contents.set(key, element.attributes.content);
   });
   return contents;

@@ -32,10 +32,11 @@ const KINDS_BY_WORD = invertTable({
 const MODIFIER_PREFIX = /^(?:has|no|with|without|is|tag|category|topic)[-_]|[:[]/;
 /** A longer id is made from a heading's words, and names no role. */
 const MAX_ID_LENGTH = 24;
+const MAX_NAME_LENGTH = 100;
 
 function classifyName(name) {
   if (name === 'side') return 'sidebar';
-  const words = name.match(/[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g) ?? [];
+  const words = name.slice(0, MAX_NAME_LENGTH).match(/[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g) ?? [];
   for (let index = 0; index < words.length; index += 1) {
     const kind = KINDS_BY_WORD.get(words[index].toLowerCase());
     if (kind !== undefined) return MODIFIER_PREFIX.test(name) ? null : kind;

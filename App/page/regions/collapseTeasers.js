@@ -91,7 +91,9 @@ function getClutterKind(section, layout, { section: body, isArticle }) {
   if (headingKind !== null || !isArticle) return headingKind;
   if (section.end <= body.start && isTeaser(section, layout)) return 'related';
   if (isInertForm(section, layout)) return 'other';
-  return isLinkList(section, layout) || isTeaserGroup(section, layout) ? 'related' : null;
+  if (!isLinkList(section, layout)) return isTeaserGroup(section, layout) ? 'related' : null;
+  const isTableOfContents = layout.blocks[section.end - 1].runs[0]?.href?.startsWith('#');
+  return isTableOfContents ? 'other' : 'related';
 }
 
 /** Links to other stories that stand between an article's paragraphs with no wrapper of their own. */
@@ -118,13 +120,12 @@ export function collapseTeasers(layout, content) {
     const textLength = totals.getTextLength(section);
     if (textLength === 0 || section.end - section.start < 2) return true;
     // A heading such as "Related stories" is surer evidence than the look of a section.
-    const maxSectionLength =
-      getHeadingKind(layout.blocks[section.start]) === 'related' ? maxLength * 2 : maxLength;
-    if (
-      section.start <= headlineIndex ||
-      (textLength > maxSectionLength && section.end > content.section.start)
-    )
-      return false;
+    const isAnnounced = () =>
+      layout.blocks
+        .slice(Math.max(section.start - 1, 0), section.start + 1)
+        .some((block) => getHeadingKind(block) === 'related');
+    const isMinor = textLength <= maxLength || (textLength <= maxLength * 2 && isAnnounced());
+    if (section.start <= headlineIndex || (!isMinor && section.end > content.section.start)) return false;
     const galleryRest = isArticle ? getGalleryRest(section, layout) : null;
     const kind = galleryRest === null ? getClutterKind(section, layout, content) : 'media';
     if (kind !== null) collapseRange(layout, kind, galleryRest ?? section);

@@ -10,7 +10,7 @@ const MIN_TITLE_SHARE = 0.5;
 const LEAD_BLOCK_COUNT = 12;
 const FULL_LEAD_LENGTH = 300;
 const MAX_CANDIDATE_COUNT = 20;
-const SITE_NAME_SEPARATOR = / (?:[|•·»–—-]|::) /;
+const SITE_NAME = / (?:[|•·»–—-]|::) .*/;
 const HOME_HREF = /^(?:https?:\/\/[^/]+|\.)?\/?(?:index\.\w+)?(?:\?sid=.*)?$/;
 
 const SCORES = {
@@ -31,7 +31,9 @@ const MIN_SCORE = 1.8;
 
 /** Headlines are typeset with no-break spaces and curly apostrophes, and titles often are not. */
 function foldText(text) {
-  return text.toLowerCase().replaceAll('\u00a0', ' ').replaceAll('’', "'");
+  const lowercaseText = text.toLowerCase();
+  const isTypeset = text.includes('\u00a0') || text.includes('’');
+  return isTypeset ? lowercaseText.replaceAll('\u00a0', ' ').replaceAll('’', "'") : lowercaseText;
 }
 
 /** The share of `title` that `words` make up, or 0 when many of them are not in the title. */
@@ -57,6 +59,7 @@ function repeatsTitle(text, title) {
 
 function scoreText({ type, level, text }, titles) {
   if (type === 'heading') {
+    if (level > 1 && titles.every((title) => text.length + 1 < title.length * MIN_TITLE_SHARE)) return 0;
     const foldedText = foldText(text);
     const words = foldedText.split(' ');
     const share = titles.reduce((best, title) => Math.max(best, getTitleShare(words, text.length, title)), 0);
@@ -104,7 +107,7 @@ function scoreAncestors(index, { rootSection, totals, nameCache }, hiddenRanges)
 
 /** The page's titles in lower case, with and without the site's name. */
 function getTitles({ title, socialTitle }) {
-  const [firstPart] = title.split(SITE_NAME_SEPARATOR);
+  const firstPart = title.replace(SITE_NAME, '');
   const titles = [title, socialTitle, firstPart.length >= 20 ? firstPart : ''];
   return [...new Set(titles.map(foldText))].filter((text) => text !== '');
 }

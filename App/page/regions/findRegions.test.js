@@ -1,4 +1,5 @@
 import { getPageText } from '../getPageText';
+import { RunStyle } from '../pageModel';
 import { getLines, parse, repeatMarkup } from '../testHelpers';
 
 const SENTENCE =
@@ -61,6 +62,24 @@ describe('around an article', () => {
     expect(blocks[0]).toMatchObject({ type: 'heading', level: 1 });
   });
 
+  test.each([
+    ['/tides', RunStyle.PLAIN_LINK],
+    ['https://b.example/tides', 0],
+  ])('gives a headline that links to %s the style %d', (href, style) => {
+    expect(parse(`<h1><a href="${href}">Tides</a></h1>${BODY}`).blocks[0].runs).toMatchObject([{ style }]);
+  });
+
+  test('collapses teasers between the paragraphs', () => {
+    const teasers = repeatMarkup(
+      3,
+      (number) => `<div><h3><a href="/${number}">Storm ${number}</a></h3><p>Ports close.</div>`,
+    );
+
+    expect(getKinds(`<article><h1>Tides</h1>${BODY}<div>${teasers}</div>${BODY}</article>`)).toEqual([
+      'related',
+    ]);
+  });
+
   test('keeps all collapsed text for "Show whole page"', () => {
     const page = parse('<nav><a href="/">Home</a></nav><h1>Tides</h1><footer>Contact</footer>');
 
@@ -94,6 +113,7 @@ describe('content that stays expanded', () => {
     ['a page that is hidden until a script runs', `<div style="display:none"><h1>Tides</h1>${BODY}</div>`],
     ['a page that is only navigation', `<nav>${LINKS}</nav>`],
     ["a quote's attribution", `<h1>Tides</h1><blockquote>Wait.<footer>Proverb</footer></blockquote>${BODY}`],
+    ['a list of sources', `<h1>Tides</h1>${BODY}<p>Sources:</p>${LINKS}${BODY}`],
     ['open details', '<details open><summary>Hours</summary>9 to 5</details>'],
   ])('%s', (_, html) => {
     expect(getKinds(html)).toEqual([]);
@@ -117,6 +137,24 @@ describe('hidden text', () => {
       blocks: [{ text: 'Open' }, { text: 'Sundays' }],
       regions: [{ kind: 'hidden', start: 1, end: 2 }],
     });
+  });
+
+  test("makes each title of an accordion its panel's row", () => {
+    const { blocks } = parse(
+      repeatMarkup(3, (number) => `<p>► Day ${number}</p><div class="panel" hidden>Open</div>`),
+    );
+
+    expect(blocks[0]).toMatchObject({ type: 'summary', text: 'Day 1' });
+  });
+
+  test('collapses a copy of a section that is there for another screen size', () => {
+    const section = `<h2>Neaps</h2><p>${SENTENCE}</p>`;
+
+    const lines = getLines(
+      `<h1>Shop</h1>${section}${section}${repeatMarkup(80, (number) => `<div>Chart number ${number}</div>`)}`,
+    );
+
+    expect(lines.slice(0, 4)).toEqual(['Shop', 'Neaps', SENTENCE, 'Chart number 1']);
   });
 
   test('expands nested details together with the outer one', () => {

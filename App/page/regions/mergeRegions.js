@@ -1,3 +1,4 @@
+import { sliceContent } from '../blocks/splitContent';
 import { getHeadingKind } from './getHeadingKind';
 import { findRanges } from './layout';
 
@@ -9,6 +10,7 @@ const MIN_COMMENT_BLOCK_COUNT = 12;
 
 const MAX_PANEL_TITLE_LENGTH = 150;
 const MIN_PANEL_COUNT = 3;
+const DISCLOSURE_SIGN = /^(?:[►▶▸▼▾›]\s*|\+\s+)(?=\S)/;
 
 function getDominantKind({ kinds, blocks }, { start, end }) {
   const weights = new Map();
@@ -47,6 +49,12 @@ function findAccordionPanels({ blocks, kinds, headlineIndex }) {
   return panels.length >= MIN_PANEL_COUNT ? panels : [];
 }
 
+/** The Reader draws its own disclosure sign, so the page's is removed. */
+function convertToSummary(block) {
+  const signLength = DISCLOSURE_SIGN.exec(block.text)?.[0].length ?? 0;
+  Object.assign(block, { type: 'summary' }, sliceContent(block, signLength, block.text.length));
+}
+
 /** Keeps the outermost `details` whose summary is expanded, because regions don't nest. */
 function selectDetails(detailsRanges, kinds) {
   let previousEnd = 0;
@@ -72,7 +80,7 @@ export function mergeRegions(layout, detailsRanges) {
     (range) => createRegion('details', range, layout),
   );
   for (const { start, end } of detailsRegions) {
-    blocks[start - 1].type = 'summary';
+    convertToSummary(blocks[start - 1]);
     kinds.fill(null, start, end);
   }
   return findRanges(kinds.length, (index) => kinds[index] !== null)

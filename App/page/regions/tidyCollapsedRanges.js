@@ -80,12 +80,18 @@ function collapseLeftovers(layout) {
 }
 
 /** A row saves nothing in place of one short line, an attribution, or a little text of no known kind. */
-function isTiny({ start, end }, { blocks, kinds }) {
+function isTiny({ start, end }, { blocks, kinds, totals, rootSection }) {
   if (end - start > MAX_TINY_BLOCK_COUNT) return false;
   const rangeKinds = kinds.slice(start, end);
   const textLength = blocks.slice(start, end).reduce((length, { text }) => length + text.length, 0);
   if (rangeKinds.includes('hidden') || textLength > MAX_TINY_LENGTH) return false;
   const isAtEdge = start === 0 || end === blocks.length;
+  if (
+    start === 0 &&
+    totals.getProseLength(rootSection) > MIN_CONTENT_LENGTH &&
+    blocks[end]?.type === 'heading'
+  )
+    return false;
   if (isAtEdge) return rangeKinds.every((kind) => kind === 'other');
   return (
     rangeKinds.every((kind) => kind === 'footer') || (end - start === 1 && textLength <= MAX_LINE_LENGTH)

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 
+import { replaceEvery } from '../replaceEvery';
 import { hasAmpersand, NO_ATTRIBUTES, readTag } from './readTag';
 
 /** Elements whose content is not markup, and how that content is reported. */
@@ -63,7 +64,7 @@ function reportStartTag(html, cursor, handler) {
 }
 
 export function normalizeLineEnds(text) {
-  return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
+  return text.includes('\r') ? replaceEvery(replaceEvery(text, '\r\n', '\n'), '\r', '\n') : text;
 }
 
 /**
@@ -81,7 +82,7 @@ export function normalizeLineEnds(text) {
 export function tokenize(source, handler) {
   const text = normalizeLineEnds(source);
   // NUL is replaced everywhere but in text. Both strings have the same indexes.
-  const html = text.includes('\0') ? text.replaceAll('\0', '\ufffd') : text;
+  const html = replaceEvery(text, '\0', '\ufffd');
   const cursor = { index: 0, ampersandIndex: -1, name: '', attributes: NO_ATTRIBUTES, isSelfClosing: false };
   let textStart = 0;
 

@@ -23,6 +23,12 @@ export class OpenElementStack {
   constructor(root) {
     this.tags = new Map();
     this.top = createLevel(root, null, 0);
+    /** Formatting elements that were closed without their end tag, outermost first. */
+    this.interruptedElements = [];
+    this.pushCount = 0;
+    // Every block's start tag asks about these two.
+    this.paragraphTag = this.getTag('p');
+    this.svgTag = this.getTag('svg');
   }
 
   /** Returns the record of a tag name. Its `openDepth` is that of the innermost open element. */
@@ -35,8 +41,13 @@ export class OpenElementStack {
     return tag;
   }
 
-  getOpenDepth(name) {
-    return this.tags.get(name)?.openDepth ?? 0;
+  getInnermostDepth(names) {
+    let innermostDepth = 0;
+    for (let index = 0; index < names.length; index += 1) {
+      const { openDepth } = this.getTag(names[index]);
+      if (openDepth > innermostDepth) innermostDepth = openDepth;
+    }
+    return innermostDepth;
   }
 
   /** Appends `element` to the current element and makes it the current one. */
@@ -57,12 +68,14 @@ export class OpenElementStack {
     level.openFlags = below.openFlags | tag.flags;
     this.top = level;
     tag.openDepth = depth;
+    this.pushCount += 1;
   }
 
   pop() {
     const { element, tag, below, previousOpenDepth } = this.top;
     tag.openDepth = previousOpenDepth;
     this.top = below;
+    if (tag.flags & SCOPE) this.interruptedElements.length = 0;
     addToSummary(below.element, element);
     return element;
   }

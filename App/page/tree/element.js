@@ -1,3 +1,4 @@
+import { replaceEvery } from '../replaceEvery';
 import { BLOCK } from './tags';
 
 /**
@@ -12,6 +13,7 @@ import { BLOCK } from './tags';
  */
 
 const NO_CHILDREN = Object.freeze([]);
+const EXTRA_WHITESPACE = /[\t\n][\t\n ]*| [\t\n ]+/;
 const TEXTLESS_ELEMENTS = new Set(['select', 'svg', 'template', 'textarea']);
 
 /** @returns {Element} */
@@ -62,12 +64,15 @@ function concatenateText({ children }) {
   return text;
 }
 
+/** Whether trimmed text needs collapsing. On Hermes three searches beat one regular expression. */
+export function hasExtraWhitespace(text) {
+  return text.includes('\n') || text.includes('  ') || text.includes('\t');
+}
+
 /** Trims `text` and turns each inner sequence of white space into one space. */
 export function collapseWhitespace(text) {
   const trimmed = text.trim();
-  // Native searches are several times faster than a regular expression on Hermes.
-  const needsCollapsing = trimmed.includes('\n') || trimmed.includes('  ') || trimmed.includes('\t');
-  return needsCollapsing ? trimmed.replace(/[\t\n][\t\n ]*| [\t\n ]+/g, ' ') : trimmed;
+  return hasExtraWhitespace(trimmed) ? replaceEvery(trimmed, EXTRA_WHITESPACE, ' ') : trimmed;
 }
 
 export function getTextContent(element) {

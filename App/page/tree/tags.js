@@ -22,7 +22,11 @@ export const LIST = 1 << 15;
 /** Never shown, and so only listed in `Tree.indexedElements`. */
 export const METADATA = 1 << 16;
 
+/** SVG shapes, which hold no text and are left out of the tree. */
+export const SHAPE = 1 << 17;
+
 const NAMES_BY_FLAG = [
+  [SHAPE, 'circle ellipse line path polygon polyline rect stop use'],
   [ROOT, 'body head html'],
   [METADATA, 'base link meta script style'],
   [
