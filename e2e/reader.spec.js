@@ -75,6 +75,15 @@ test('a tab switch keeps the position', async ({ device, page, network }) => {
   await expectTopNear(getHeading(page, 'Day 301'), top);
 });
 
+test('a visit to the tab grid keeps the position', async ({ device, page, network }) => {
+  const top = await readToDay301({ device, page, network });
+
+  await getButton(page, 'Tabs, 1 open').click();
+  await page.getByText('Ship’s log').click();
+
+  await expectTopNear(getHeading(page, 'Day 301'), top);
+});
+
 test('a change of font keeps the position', async ({ device, page, network }) => {
   const top = await readToDay301({ device, page, network });
 

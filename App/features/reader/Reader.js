@@ -20,6 +20,8 @@ export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onS
   const typography = useTypographySettings();
   const openLink = useOpenLink(page.baseUrl);
   const [sheet, setSheet] = useState(null);
+  // A list that is laid out with no room loses its row sizes and its offset, so it mounts anew when room returns.
+  const [hasHeight, setHasHeight] = useState(true);
   const [scrollController] = useState(() => createScrollController(scrollPositions));
   const { revealLine } = scrollController;
   const reader = useMemo(
@@ -35,6 +37,7 @@ export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onS
     [pageViewId, pageLoad, page, openLink, revealLine],
   );
 
+  const hasBlocks = page.blocks.length > 0;
   const header = (
     <>
       <View style={{ paddingHorizontal: typography.margin }}>
@@ -48,18 +51,19 @@ export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onS
   return (
     <ReaderContext value={reader}>
       <TypographyContext value={typography}>
-        {page.blocks.length === 0 ? (
-          <View style={[styles.fill, { marginBottom: bottomInset }]}>{header}</View>
-        ) : (
-          <ReaderList
-            pageView={pageView}
-            entry={entry}
-            header={header}
-            bottomInset={bottomInset}
-            scrollController={scrollController}
-            onScrollDirectionChange={onScrollDirectionChange}
-          />
-        )}
+        <View style={styles.fill} onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}>
+          {!hasBlocks && <View style={[styles.fill, { marginBottom: bottomInset }]}>{header}</View>}
+          {hasBlocks && hasHeight && (
+            <ReaderList
+              pageView={pageView}
+              entry={entry}
+              header={header}
+              bottomInset={bottomInset}
+              scrollController={scrollController}
+              onScrollDirectionChange={onScrollDirectionChange}
+            />
+          )}
+        </View>
         <MatchRevealer scrollController={scrollController} />
         {sheet && <ReaderSheet sheet={sheet} isIncognito={isIncognito} onClose={() => setSheet(null)} />}
       </TypographyContext>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTypography } from './ReaderContext';
@@ -64,7 +64,7 @@ export function ReaderList({
   useLayoutEffect(() => {
     if (jump !== null) scrollController.completeJump();
   }, [scrollController, jump]);
-  useEffect(() => scrollController.stopFollowing, [scrollController]);
+  useLayoutEffect(() => scrollController.detachList, [scrollController]);
 
   function handleLoad() {
     scrollController.attachList(listRef.current, setJump);
@@ -96,7 +96,9 @@ export function ReaderList({
         scrollIndicatorInsets={{ bottom: bottomInset }}
         keyboardShouldPersistTaps="handled"
         onLoad={handleLoad}
-        onCommitLayoutEffect={scrollController.handleLayoutCommit}
+        onCommitLayoutEffect={scrollController.handleLayoutChange}
+        // The native view clamps a scroll that arrives before its content has grown.
+        onContentSizeChange={scrollController.handleLayoutChange}
         onScrollBeginDrag={handleDragStart}
         onScroll={handleScroll}
       />

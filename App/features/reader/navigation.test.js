@@ -185,6 +185,7 @@ describe('reading position', () => {
   test('restores the position after Back from another page', async () => {
     await renderReader(LONG_PAGE, { routes });
     await scrollReader(60 * ROW_HEIGHT);
+    await pressButton('Show toolbar');
     await openAddress(FARES_URL);
 
     await pressButton('Back');

@@ -35,6 +35,8 @@ const MIN_HEADING_LINE_WIDTH_EM = 9;
 const MAX_HEADLINE_LENGTH = 160;
 const CJK_EXTRA_LEADING = 0.2;
 const CJK_LANGUAGE = /^(zh|ja)\b/i;
+// Hebrew, Arabic, the scripts of South Asia, Thai and Korean.
+const UNBUNDLED_SCRIPT = /^.{0,16}[\u0590-\u0eff\uac00-\ud7a3]/;
 const CJK_TEXT = /[\u3040-\u30ff\u4e00-\u9fff]{8}/;
 
 /** A phone is narrower than most reading widths, so there the setting moves the margins around their default. */
@@ -91,7 +93,7 @@ export function getTextFormat(block, typography) {
   const options = getFormatOptions(block, typography);
   const hasCjkText = block.type !== 'code' && isCjk(block);
   // The bundled fonts lack these scripts, and a fallback font would lose the bold and italic faces.
-  const familyId = hasCjkText || block.direction === 'rtl' ? 'system' : typography.familyId;
+  const familyId = hasCjkText || UNBUNDLED_SCRIPT.test(block.text) ? 'system' : typography.familyId;
   const leading = options.leading + (hasCjkText ? CJK_EXTRA_LEADING : 0);
   return createTextFormat(typography, { familyId, ...options, leading });
 }

@@ -1,5 +1,7 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { useReader, useTypography } from '../ReaderContext';
 import { RichText } from '../text/RichText';
@@ -64,18 +66,25 @@ export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, fo
   );
   if (contentWidth <= Math.ceil(width)) return row;
 
-  // A wide table runs through the margins to the edge of the screen, which shows that it scrolls.
+  // A wide table runs through the margins to the edge of the screen.
   const overhang = width === columnWidth ? margin : 0;
   return (
-    <SidewaysScroller
-      key={table.id}
-      sharedOffset={sharedOffset}
-      showsHorizontalScrollIndicator={block.rowIndex === table.rowCount - 1}
-      style={{ marginHorizontal: -overhang }}
-      contentContainerStyle={{ paddingHorizontal: overhang }}
-    >
-      {row}
-    </SidewaysScroller>
+    <>
+      {block.rowIndex === 0 && (
+        <View style={styles.scrollHint}>
+          <Icon icon={MoveHorizontal} size={16} color="textSecondary" />
+        </View>
+      )}
+      <SidewaysScroller
+        key={table.id}
+        sharedOffset={sharedOffset}
+        showsHorizontalScrollIndicator={block.rowIndex === table.rowCount - 1}
+        style={{ marginHorizontal: -overhang }}
+        contentContainerStyle={{ paddingHorizontal: overhang }}
+      >
+        {row}
+      </SidewaysScroller>
+    </>
   );
 });
 
@@ -87,5 +96,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  scrollHint: { alignSelf: 'flex-end', marginVertical: -4 },
   headerRow: { alignItems: 'flex-end', borderColor: colors.textSecondary },
 }));

@@ -71,15 +71,19 @@ export const FormBlock = memo(function FormBlock({ block: { form }, blockIndex }
           onSubmit={submitForm}
         />
       ))}
-      <Button label={form.submitButton.label || t('reader.form.submit')} onPress={submitForm} />
+      <Button
+        variant="secondary"
+        label={form.submitButton.label || t('reader.form.submit')}
+        onPress={submitForm}
+      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   form: { gap: 8 },
-  // A long or enlarged button label moves the button to its own line.
+  // A long or enlarged button label moves the button to its own line, which it then fills.
   searchBox: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  searchField: { flexGrow: 1, flexBasis: 170 },
-  searchButton: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
+  searchField: { flexGrow: 100, flexBasis: 170 },
+  searchButton: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
 });

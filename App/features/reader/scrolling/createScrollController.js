@@ -73,6 +73,11 @@ export function createScrollController(scrollPositions) {
       else restorePosition();
     },
 
+    detachList() {
+      stopFollowing();
+      list = null;
+    },
+
     /** The offset of a distant row is an estimate. `scrollToIndex` measures the rows around it before it scrolls. */
     completeJump() {
       if (list === null) return;
@@ -102,7 +107,7 @@ export function createScrollController(scrollPositions) {
       if (fraction < 0 || fraction > MAX_VISIBLE_VIEWPORT_FRACTION) scrollToMatch(rowKey, lineTop / height);
     },
 
-    handleLayoutCommit() {
+    handleLayoutChange() {
       if (targetOffset !== null) followPosition();
     },
 
