@@ -1,49 +1,35 @@
-import common from './locales/en/common.json';
-import start from './locales/en/start.json';
-import address from './locales/en/address.json';
-import browser from './locales/en/browser.json';
-import loadError from './locales/en/loadError.json';
-import menu from './locales/en/menu.json';
-import pageStats from './locales/en/pageStats.json';
-import tabs from './locales/en/tabs.json';
-import settings from './locales/en/settings.json';
-import savedPages from './locales/en/savedPages.json';
-import reader from './locales/en/reader.json';
-import find from './locales/en/find.json';
-import search from './locales/en/search.json';
-import bookmarks from './locales/en/bookmarks.json';
-import history from './locales/en/history.json';
-import storage from './locales/en/storage.json';
-import account from './locales/en/account.json';
-import media from './locales/en/media.json';
-import subscription from './locales/en/subscription.json';
-import premium from './locales/en/premium.json';
-import banner from './locales/en/banner.json';
-import sync from './locales/en/sync.json';
-
-export const TRANSLATIONS = {
-  en: {
-    common,
-    start,
-    address,
-    browser,
-    loadError,
-    menu,
-    pageStats,
-    tabs,
-    settings,
-    savedPages,
-    reader,
-    find,
-    search,
-    bookmarks,
-    history,
-    storage,
-    account,
-    media,
-    subscription,
-    premium,
-    banner,
-    sync,
-  },
+/** A loader by language, so that start-up evaluates the strings of one language only. */
+export const TRANSLATION_LOADERS = {
+  en: () => ({
+    common: require('./locales/en/common.json'),
+    start: require('./locales/en/start.json'),
+    address: require('./locales/en/address.json'),
+    browser: require('./locales/en/browser.json'),
+    loadError: require('./locales/en/loadError.json'),
+    menu: require('./locales/en/menu.json'),
+    pageStats: require('./locales/en/pageStats.json'),
+    tabs: require('./locales/en/tabs.json'),
+    settings: require('./locales/en/settings.json'),
+    savedPages: require('./locales/en/savedPages.json'),
+    reader: require('./locales/en/reader.json'),
+    find: require('./locales/en/find.json'),
+    search: require('./locales/en/search.json'),
+    bookmarks: require('./locales/en/bookmarks.json'),
+    history: require('./locales/en/history.json'),
+    storage: require('./locales/en/storage.json'),
+    account: require('./locales/en/account.json'),
+    media: require('./locales/en/media.json'),
+    subscription: require('./locales/en/subscription.json'),
+    premium: require('./locales/en/premium.json'),
+    banner: require('./locales/en/banner.json'),
+    sync: require('./locales/en/sync.json'),
+  }),
+  es: () => require('./locales/es.json'),
+  de: () => require('./locales/de.json'),
+  fr: () => require('./locales/fr.json'),
+  it: () => require('./locales/it.json'),
+  pt: () => require('./locales/pt.json'),
+  ja: () => require('./locales/ja.json'),
+  'zh-Hans': () => require('./locales/zh-Hans.json'),
+  'zh-Hant': () => require('./locales/zh-Hant.json'),
 };
