@@ -17,6 +17,7 @@ test.each([
   ['matches a dotted capital I', '<p>İzmir', 'izmir', 1],
   ['matches across the chunks of a long line', `<pre>${'x'.repeat(3998)}tide</pre>`, 'tide', 1],
   ['matches across the chunks of a long paragraph', `<p>${'Ebb. '.repeat(1000)}Ebb`, '. ebb', 1000],
+  ['counts thousands of matches', '<p>tide</p>'.repeat(3000), 'tide', 3000],
   ['matches nothing for an empty query', '<p>tide', '', 0],
 ])('%s', (_, html, query, expectedCount) => {
   expect(findMatches(parse(html), query)).toHaveLength(expectedCount);
