@@ -57,7 +57,8 @@ test('Restore Purchases carries a purchase that the server never saw to a second
 
   await pressButton(secondDevice, 'subscription.restore.action');
 
-  await expect(secondDevice.page.getByText('Purchases restored. Plus is active.')).toBeVisible();
+  await expect(secondDevice.page.getByRole('dialog', { name: 'Plus is active' })).toBeVisible();
+  await pressButton(secondDevice, 'sync.setup.start');
   await expect(secondDevice.page.getByRole('button', { name: 'Current plan' })).toContainText(
     'Plus, 3 months',
   );

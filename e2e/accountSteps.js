@@ -25,12 +25,13 @@ export async function completeSignIn(device, api, email) {
   await expect(getCodeInput(device)).toBeHidden();
 }
 
-/** Seeds `account` on the server, and signs in to it from Start. Ends on Settings. */
+/** Seeds `account` on the server, and signs in to it from Start. A subscriber agrees to sync. Ends on Settings. */
 export async function signInAs(device, api, account) {
   const session = await api.seedAccount(account);
   await pressButton(device, 'settings.title');
   await pressButton(device, 'account.signInRow');
   await completeSignIn(device, api, account.email);
+  if (account.plan) await pressButton(device, 'sync.setup.start');
   return session;
 }
 

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { endSession } from '../features/account/accountSlice';
 
 /** How this device's clock relates to the server's. */
 export const replicaSlice = createSlice({
@@ -14,6 +15,11 @@ export const replicaSlice = createSlice({
       state.clockCheckedAt = clockCheckedAt;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(endSession, (state, { payload: endReason }) => {
+      // A device that stops syncing would never learn that its clock has been set right.
+      if (endReason !== 'expired') state.clockOffsetMs = 0;
+    }),
   selectors: {
     selectClockOffsetMs: (state) => state.clockOffsetMs,
     selectClockCheckedAt: (state) => state.clockCheckedAt,

@@ -27,11 +27,17 @@ export async function signInFromSettings(email) {
   await completeSignIn(email);
 }
 
-/** Starts the app and signs in as reader@example.com. Ends on Settings. */
+/** Answers the confirmation that a new subscriber gets. */
+export function startSyncing() {
+  return pressButton('Start syncing');
+}
+
+/** Starts the app and signs in as reader@example.com. A subscriber agrees to sync. Ends on Settings. */
 export async function renderSignedInApp(options) {
   const services = await renderAppWithApi(options);
   await pressButton('Settings');
   await signInFromSettings();
+  if (options?.account?.plan) await startSyncing();
   return services;
 }
 

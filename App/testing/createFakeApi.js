@@ -1,3 +1,5 @@
+import { createFakeSyncServer } from './createFakeSyncServer';
+
 export const SIGN_IN_CODE = '407215';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -12,7 +14,7 @@ export function createErrorResponse(status, code, headers) {
   return createJsonResponse({ code, message: `fake error with code=${code}` }, { status, headers });
 }
 
-function createRoutes(account) {
+function createRoutes(account, syncServer) {
   const resetsAt = Date.now() + 30 * DAY_MS;
   const chargedKeys = new Set();
   const packReceipts = new Set();
@@ -70,13 +72,19 @@ function createRoutes(account) {
       packReceipts.add(body.receipt);
       return respondWithEntitlement();
     },
+    'GET /sync': (request) =>
+      isPlusActive()
+        ? createJsonResponse(syncServer.pullChanges(request))
+        : createErrorResponse(403, 'subscription_required'),
+    'POST /sync': (request) => createJsonResponse(syncServer.pushChanges(request, isPlusActive())),
   };
 }
 
-/** The account endpoints in memory, for one `account` that a test can change. A route is written 'GET /quota'. */
+/** The API in memory, for one `account` that a test can change. A route is written 'GET /quota'. */
 export function createFakeApi({ usedViewCount = 0, plan = null, periodMs = 30 * DAY_MS } = {}) {
   const account = { usedViewCount, plan, expiresAt: plan && Date.now() + periodMs };
-  const routes = createRoutes(account);
+  const syncServer = createFakeSyncServer();
+  const routes = createRoutes(account, syncServer);
   const overrides = new Map();
   const requests = [];
   let isReachable = true;
@@ -96,6 +104,7 @@ export function createFakeApi({ usedViewCount = 0, plan = null, periodMs = 30 * 
 
   return {
     account,
+    syncServer,
     fetch,
     requests,
     getRequests: (route) => requests.filter((request) => request.route === route),

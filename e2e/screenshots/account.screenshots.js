@@ -108,6 +108,7 @@ test('paywall', async ({ device, api, billing, capture }) => {
   await showMessage(device, 'subscription.pending');
   await capture('paywall-pending');
   await api.start();
+  await pressButton(device, 'sync.setup.start');
   await showMessage(device, 'subscription.activeTagline');
   await capture('paywall-subscribed');
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createStylesHook } from '../../theme/ThemeContext';
 import { selectEntitlement } from '../subscription/subscriptionSlice';
 import { selectQuota } from './accountSlice';
 import { FigureCard } from './FigureCard';
@@ -11,7 +11,6 @@ import { FigureCard } from './FigureCard';
 export function QuotaCard() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const styles = useStyles();
   const quota = useSelector(selectQuota);
   const entitlement = useSelector(selectEntitlement);
   const label = t('account.quota.label');
@@ -30,14 +29,9 @@ export function QuotaCard() {
       figureValues={{ count: quota.remaining, limit: quota.limit }}
       note={t('account.quota.resetsOn', { date: formatDate(quota.resetsAt) })}
     >
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * quota.remaining) / quota.limit}%` }]} />
-      </View>
+      <ProgressBar fraction={quota.remaining / quota.limit} style={styles.bar} />
     </FigureCard>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  track: { marginTop: 4, marginBottom: 8, borderRadius: 3, backgroundColor: colors.border },
-  bar: { height: 6, borderRadius: 3, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ bar: { marginTop: 4, marginBottom: 8 } });

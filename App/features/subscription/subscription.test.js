@@ -8,6 +8,7 @@ import {
   returnToForeground,
   signInFromSettings,
   signOutFromSettings,
+  startSyncing,
 } from '../../testing/accountSteps';
 import { createErrorResponse } from '../../testing/createFakeApi';
 import { advanceTime, pressButton, pressByRole, restartApp } from '../../testing/renderApp';
@@ -60,6 +61,7 @@ describe('paywall', () => {
 
     await pressByRole('radio', /^Monthly/);
     await pressButton('Subscribe for $1.99');
+    await startSyncing();
 
     expect(billing.purchase.mock.calls).toEqual([['monthly', { userId: 'user-reader@example.com' }]]);
     expect(screen.getByText('Plus, monthly')).toBeVisible();
@@ -70,6 +72,7 @@ describe('paywall', () => {
     Object.assign(api.account, { plan: 'monthly', expiresAt: Date.now() + MINUTE_MS });
 
     await pressSubscribe();
+    await startSyncing();
 
     expect(billing.purchase).not.toHaveBeenCalled();
     expect(screen.getByText('Plus, monthly')).toBeVisible();
@@ -152,6 +155,7 @@ describe('a receipt that the server has not acknowledged', () => {
 
     api.setReachable(true);
     await advanceTime(10_000);
+    await startSyncing();
 
     expect(screen.getByText('Plus, 3 months')).toBeVisible();
   });
@@ -242,6 +246,7 @@ describe('cached entitlement', () => {
     await returnToForeground(services);
 
     await pressSubscribe();
+    await startSyncing();
     await advanceTime(5000);
 
     expect(screen.getByText('Plus, 3 months')).toBeVisible();
@@ -255,6 +260,7 @@ describe('Restore Purchases', () => {
     billing.addPurchase('monthly');
 
     await pressButton('Restore Purchases');
+    await startSyncing();
 
     expect(screen.getByRole('button', { name: 'Current plan' })).toHaveTextContent(/Plus, monthly/);
   });

@@ -1,15 +1,19 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ErrorText } from '../../components/ErrorText';
+import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { SectionNote } from '../../components/SectionLabel';
 import { Sheet } from '../../components/Sheet';
@@ -36,6 +40,11 @@ export function SyncSetupSheet({ session }) {
   const removesRows = choice === 'remove';
   const confirmation = useAsyncAction(() => dispatch(confirmSync({ removesRows })));
   const postponeSetup = () => dispatch(setSetupPostponed(true));
+
+  // The toast of the sign-in would cover a switch, and the sheet names the account too.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 
   return (
     <Sheet
@@ -79,6 +88,7 @@ function OtherAccountChoice({ choice, onChange }) {
             title={t(`sync.otherAccount.${choiceId}.title`)}
             subtitle={t(`sync.otherAccount.${choiceId}.text`)}
             isSelected={choice === choiceId}
+            trailing={<RadioMark isSelected={choice === choiceId} />}
             onPress={() => onChange(choiceId)}
           />
         ))}
@@ -92,6 +102,11 @@ function OtherAccountChoice({ choice, onChange }) {
       )}
     </>
   );
+}
+
+// Neither option starts selected, so an empty mark shows that there is a choice to make.
+function RadioMark({ isSelected }) {
+  return <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'textSecondary'} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import { historyCollection } from './historyCollection';
 import { mergeDuplicateBookmarks } from './mergeDuplicateBookmarks';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { fetchWithClockCheck } from './serverClock';
+import { fetchWithClockCheck, selectIsClockSkewed } from './serverClock';
 import { SyncInterruptedError } from './SyncInterruptedError';
 
 const SESSION_END_CODES = ['unauthorized', 'session_changed'];
@@ -35,9 +35,9 @@ function exchangeChanges(collection) {
 
 function sendDeletions(collection) {
   return async (dispatch, getState) => {
-    if (selectSendableChanges(getState(), collection).length === 0) return;
-    // There is no pull to take the server's time from.
-    await dispatch(fetchWithClockCheck('/entitlement'));
+    const hasDeletions = selectSendableChanges(getState(), collection).length > 0;
+    // No pull checks the clock in this mode, and an offset must not outlast the wrong clock that it corrects.
+    if (hasDeletions || selectIsClockSkewed(getState())) await dispatch(fetchWithClockCheck('/entitlement'));
     await dispatch(pushChanges(collection, 'deletionsOnly'));
   };
 }

@@ -11,6 +11,10 @@ import { callApi } from '../../account/apiThunks';
 // A smaller change of the offset is drift or latency, and is not worth rewriting the queue.
 const CLOCK_TOLERANCE_MS = 10_000;
 
+export function selectIsClockSkewed(state) {
+  return Math.abs(selectClockOffsetMs(state)) > CLOCK_TOLERANCE_MS;
+}
+
 /**
  * Returns the function that corrects a queued row's time after the offset changed by `shiftMs`. The device's clock
  * was set at some point after `checkedAt`, so a time shifts only if that moves it into the interval since then.
