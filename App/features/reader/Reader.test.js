@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { chooseMenuItem } from '../../testing/browserActions';
 import { pressButton, pressByRole, triggerEvent, typeText } from '../../testing/renderApp';
 import {
   createParagraphs,
@@ -84,6 +85,19 @@ describe('blocks', () => {
     expect(screen.getByRole('heading', { name: 'This page needs scripts' })).toBeOnTheScreen();
     expect(screen.getByText('This week')).toBeOnTheScreen();
     expect(shareLink).toHaveBeenCalledWith({ title: 'Tides', url: PAGE_URL });
+  });
+});
+
+describe('text settings', () => {
+  test('applies a new text size to the blocks at the reading position', async () => {
+    await renderReader(createParagraphs(100));
+    await scrollReader(60 * ROW_HEIGHT);
+    await pressButton('Show toolbar');
+    await chooseMenuItem('Text settings');
+
+    await triggerEvent(() => fireEvent(screen.getByLabelText('Size'), 'valueChange', 24));
+
+    expect(screen.getByText('Paragraph 60', { hidden: true })).toHaveStyle({ fontSize: 24 });
   });
 });
 
