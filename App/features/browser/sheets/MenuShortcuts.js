@@ -14,7 +14,7 @@ import { RADII } from '../../../theme/tokens';
 import { goHome } from '../../tabs/navigationThunks';
 
 // Below this window width, at a text scale of 1, the four labels need two rows.
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 384;
 
 /** The menu's tiles for the app's own screens. */
 export function MenuShortcuts({ onClose }) {
