@@ -4,6 +4,7 @@ import { collapseWhitespace, getTextContent } from '../tree/element';
 
 const MAX_METADATA_LENGTH = 1000;
 const MAX_URL_LENGTH = 8192;
+const FORUM_URL = /\/(?:forums?|threads?|comments|showthread|viewtopic)[/.]/i;
 const REFRESH_TARGET = /^[\d.]+\s*[;,\s]\s*(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.*))/i;
 
 function normalizeText(text) {
@@ -59,6 +60,7 @@ export function readMetadata({ root, indexedElements }, documentUrl) {
     baseUrl,
     refreshUrl: getRefreshUrl(contents.get('refresh'), baseUrl, documentUrl),
     isDeclaredArticle: contents.get('og:type')?.toLowerCase() === 'article',
+    hasForumUrl: FORUM_URL.test(documentUrl),
     hasScripts: indexedElements.some(({ name }) => name === 'script'),
   };
 }

@@ -1,3 +1,4 @@
+import { findDescendant } from '../tree/element';
 import { HEADING, MAIN, NAVIGATION } from '../tree/tags';
 import { getLandmarkKind, getNamedKind } from './classifyElement';
 import { collapseRange, containsIndex, visitSections } from './layout';
@@ -62,6 +63,20 @@ function wrapsContent(section, layout) {
   );
 }
 
+/** Some forums call the line that names a post's author its signature. */
+function isPostAuthor(element) {
+  const namesAuthor = ({ attributes }) =>
+    /author|user-?(?:info|details)/i.test(`${attributes.class} ${attributes.itemprop}`);
+  return (
+    /signature/i.test(element.attributes.class ?? '') && findDescendant(element, namesAuthor) !== undefined
+  );
+}
+
+/** A product stays a product when it is on promotion or sold by subscription. */
+function isProductCard({ attributes, descendantFlags }) {
+  return (descendantFlags & HEADING) !== 0 && /product[-_]?(?:card|tile|item)/i.test(attributes.class ?? '');
+}
+
 function isMisnamed(section, kind, layout) {
   const { totals, headlineIndex, blocks } = layout;
   if (section.end <= headlineIndex) return false;
@@ -70,6 +85,7 @@ function isMisnamed(section, kind, layout) {
     totals.getLinkDensity(section) < MAX_PROSE_LINK_DENSITY;
   // Quoted posts are embedded in wrappers named after social media.
   if (isProse || (kind === 'share' && blocks[section.start].quoteDepth > 0)) return true;
+  if (kind === 'other' && (isPostAuthor(section.element) || isProductCard(section.element))) return true;
   const isWrapper = kind !== 'cookieNotice' && kind !== 'footer' && wrapsContent(section, layout);
   return isWrapper || holdsMostProse(section, kind, MAX_NAMED_SHARE, layout);
 }

@@ -69,7 +69,7 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
     headlineIndex: -1,
     nameCache: new Map(),
     isDeclaredArticle: metadata.isDeclaredArticle,
-    isDiscussion: false,
+    isDiscussion: metadata.hasForumUrl,
   };
   const headlineIndex = findHeadline(layout, hiddenRanges, metadata);
   layout.headlineIndex = headlineIndex;

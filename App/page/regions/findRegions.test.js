@@ -114,6 +114,10 @@ describe('content that stays expanded', () => {
     ['a page that is only navigation', `<nav>${LINKS}</nav>`],
     ["a quote's attribution", `<h1>Tides</h1><blockquote>Wait.<footer>Proverb</footer></blockquote>${BODY}`],
     ['a list of sources', `<h1>Tides</h1>${BODY}<p>Sources:</p>${LINKS}${BODY}`],
+    [
+      "a post's author",
+      `<h1>Tides</h1>${BODY}<div class="post-signature"><p>May 4<p class="author">user1</div>${BODY}`,
+    ],
     ['open details', '<details open><summary>Hours</summary>9 to 5</details>'],
   ])('%s', (_, html) => {
     expect(getKinds(html)).toEqual([]);
