@@ -2,7 +2,7 @@ import { completeSignIn, getMessage, pressButton } from './accountSteps';
 import { addBookmark } from './library/addBookmark';
 import { SAMPLE_VISITS, seedLibrary } from './library/seedLibrary';
 import { expect, test } from './support/fixtures';
-import { pressExactButton, signInAndSync, signOutFromSettings } from './sync/syncSteps';
+import { expireSubscriptions, pressExactButton, signInAndSync, signOutFromSettings } from './sync/syncSteps';
 
 const email = 'reader@example.com';
 const TIDES = ['Tides', 'https://tides.example/'];
@@ -73,10 +73,12 @@ test('Clear history reaches the other device', async ({ openDevice, api }) => {
   await expect(getMessage(tablet, 'history.emptyTitle')).toBeVisible();
 });
 
-test('history cleared after a lapse leaves the server', async ({ device, api }) => {
+test('history cleared after a lapse leaves the server', async ({ device, api, databaseUrl }) => {
   await seedLibrary(device, { visits: SAMPLE_VISITS.slice(0, 2) });
-  const session = await signInAndSync(device, api, { email, periodMs: 15_000 });
+  const session = await signInAndSync(device, api, { email });
   expect((await session.callApi('GET', '/sync')).historyEntries).toHaveLength(2);
+  await expireSubscriptions(databaseUrl);
+  await pressButton(device, 'sync.actions.syncNow');
   await expect(getMessage(device, 'sync.status.lapsedNote')).toBeVisible();
   await leaveSettingsFor(device, 'history.title');
 

@@ -69,7 +69,7 @@ export function commitInterruptedDeletions(schema) {
   };
 }
 
-/** Drops the old tombstones or Clear ranges that are not queued for sync, which drops the others once they are sent. */
+/** Drops the old tombstones or Clear ranges that are not queued for sync. */
 export function pruneTombstones(schema) {
   return (dispatch, getState) => {
     const cutoffTime = dispatch(createTimestamp()) - UNSYNCED_TOMBSTONE_RETENTION_MS;

@@ -45,4 +45,11 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-module.exports = { DATABASE_URL, createDatabase, createDatabaseIfMissing, dropDatabase, getDatabaseUrl };
+module.exports = {
+  DATABASE_URL,
+  createDatabase,
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+  runQuery,
+};

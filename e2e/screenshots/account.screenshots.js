@@ -1,3 +1,4 @@
+import { runQuery } from '../../dev/server/database';
 import {
   completeSignIn,
   getCodeInput,
@@ -23,6 +24,11 @@ async function openSettingsFromReader({ page, t }) {
   if (await collapsedToolbar.isVisible()) await collapsedToolbar.click();
   await page.getByRole('button', { name: t('menu.title'), exact: true }).click();
   await page.getByRole('button', { name: t('settings.title'), exact: true }).click();
+}
+
+function choosePalette({ page, t }, paletteId) {
+  if (paletteId === 'space') return page.getByRole('switch', { name: t('premium.spaceTheme') }).click();
+  return page.getByRole('radio', { name: t(`premium.vibes.${paletteId}`) }).click();
 }
 
 async function signInWithoutToast(device, api, account) {
@@ -54,6 +60,23 @@ test('sign-in', async ({ device, api, capture }) => {
   await getCodeInput(device).fill('407215');
   await showMessage(device, 'account.errors.unreachable');
   await capture('account-code-unreachable');
+});
+
+test('expired code and rate limit', async ({ device, api, databaseUrl, capture }) => {
+  await pressButton(device, 'settings.title');
+  await pressButton(device, 'account.signInRow');
+  await submitEmail(device, email);
+  const code = await api.readSignInCode(email);
+  await getCodeInput(device).waitFor();
+  await runQuery(databaseUrl, "UPDATE sign_in_codes SET expires_at = now() - interval '1 second'");
+  await getCodeInput(device).fill(code);
+  await showMessage(device, 'account.errors.code_expired');
+  await capture('account-code-expired');
+
+  await pressButton(device, 'common.back');
+  await submitEmail(device, email);
+  await showMessage(device, 'account.signIn.haveCode');
+  await capture('account-sign-in-rate-limited');
 });
 
 test('account', async ({ device, api, capture }) => {
@@ -125,11 +148,10 @@ test('plus', async ({ device, page, t, api, capture }) => {
 
   await pressButton(device, 'premium.extraFonts');
   await capture('plus-fonts');
-  await page.getByRole('switch', { name: t('premium.spaceTheme') }).click();
+  await choosePalette(device, 'space');
+  await capture('plus-space-fonts');
   await closeScreen(device);
-  await capture('plus-space-settings');
   await pressNamed(device, email);
-  await capture('plus-space-account');
   await pressButton(device, 'subscription.packs.title');
   await pressButton(device, 'subscription.packs.buy', { size: 1000 });
   await showMessage(device, 'subscription.packs.credited', { size: 1000 });
@@ -179,33 +201,43 @@ for (const [name, hasFill] of Object.entries({ ad: true, promotion: false })) {
   });
 }
 
-test('premium palettes', async ({ device, page, t, api, capture }) => {
+test('vibes', async ({ device, api, capture }) => {
   await signInWithoutToast(device, api, { plan: 'monthly' });
-  await pressButton(device, 'common.back');
-  await openGallery(device, 'almanac.example/media');
-  await pressNamed(device, 'The harbour at dusk');
-  await pressNamed(device, 'A picture that is missing');
-  await capture('plus-media');
+  await pressButton(device, 'premium.extraFonts');
+  for (const vibeId of VIBES) {
+    await choosePalette(device, vibeId);
+    await capture(`plus-${vibeId}-fonts`);
+  }
+});
 
-  for (const paletteId of [...VIBES, 'space']) {
-    await openSettingsFromReader(device);
+for (const paletteId of ['sepia', 'forest', 'space']) {
+  test(`palette: ${paletteId}`, async ({ device, page, api, capture }) => {
+    await signInWithoutToast(device, api, { plan: 'monthly' });
     await pressButton(device, 'premium.extraFonts');
-    if (paletteId === 'space') await page.getByRole('switch', { name: t('premium.spaceTheme') }).click();
-    else await page.getByRole('radio', { name: t(`premium.vibes.${paletteId}`) }).click();
-    await capture(`plus-${paletteId}-fonts`);
+    await choosePalette(device, paletteId);
     await closeScreen(device);
+    await capture(`plus-${paletteId}-settings`);
     await pressButton(device, 'premium.subscription');
     await capture(`plus-${paletteId}-plan`);
     await closeScreen(device);
     await pressNamed(device, email);
+    await capture(`plus-${paletteId}-account`);
     await pressButton(device, 'account.deletion.action');
     await capture(`plus-${paletteId}-deletion`);
     await device.pressBackButton();
     await pressButton(device, 'common.back');
     await pressButton(device, 'common.back');
+    await capture(`plus-${paletteId}-start`);
+
+    await openGallery(device, 'almanac.example/media');
+    await pressNamed(device, 'A picture that is missing');
+    await pressNamed(device, 'The harbour at dusk');
     await capture(`plus-${paletteId}-media`);
-  }
-});
+    await pressNamed(device, 'The harbour bell');
+    await page.locator('video').waitFor();
+    await capture(`plus-${paletteId}-audio`);
+  });
+}
 
 test('no views left', async ({ device, api, capture }) => {
   const longEmail = 'a.reader.with.a.very.long.address@correspondence.example.com';

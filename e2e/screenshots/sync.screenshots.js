@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { completeSignIn, getMessage, pressButton, signInAs } from '../accountSteps';
 import { test } from '../support/fixtures';
-import { pressExactButton, signInAndSync, signOutFromSettings } from '../sync/syncSteps';
+import { expireSubscriptions, pressExactButton, signInAndSync, signOutFromSettings } from '../sync/syncSteps';
 
 const email = 'reader@example.com';
 const otherEmail = 'second.reader@example.com';
@@ -86,7 +86,6 @@ test('long runs and another account', async ({ device, page, t, api, capture }) 
   await seedServerHistory(await api.seedAccount({ email, plan: 'monthly' }), 3);
   const releasePulls = await holdRequests(page, 'GET', 2);
   await signInAs(device, api, { email, plan: 'monthly' });
-  await waitForToastToHide(device, 'account.signedIn', { email });
   await centerMessage(device, 'sync.status.received', { count: 1000 });
   await capture('sync-receiving');
   releasePulls();
@@ -122,16 +121,17 @@ test('long runs and another account', async ({ device, page, t, api, capture }) 
   await capture('sync-sending');
 });
 
-test('a busy server and a lapse', async ({ device, page, api, capture }) => {
-  await signInAndSync(device, api, { email, periodMs: 20_000 });
-  await waitForToastToHide(device, 'account.signedIn', { email });
+test('a busy server and a lapse', async ({ device, page, api, databaseUrl, capture }) => {
+  await signInAndSync(device, api, { email });
   await page.route(SYNC_URL, (route) =>
-    route.fulfill({ status: 503, headers: { 'Retry-After': '60' }, json: { code: 'service_unavailable' } }),
+    route.fulfill({ status: 503, headers: { 'Retry-After': '5' }, json: { code: 'service_unavailable' } }),
   );
   await pressButton(device, 'sync.actions.syncNow');
   await centerMessage(device, 'sync.problems.busy');
   await capture('sync-busy');
 
+  await expireSubscriptions(databaseUrl);
+  await page.unrouteAll();
   await centerMessage(device, 'sync.status.lapsedNote');
   await capture('sync-lapsed');
 });

@@ -60,15 +60,19 @@ export class Simulation {
   async applyEdit(step) {
     const { deviceIndex, editName } = step;
     this.#editCount += 1;
-    const action = createEditAction(this.#replicas[deviceIndex], step, `edit${this.#editCount}`);
+    const action = createEditAction(
+      this.#replicas[deviceIndex],
+      step,
+      `edit${String(this.#editCount).padStart(3, '0')}`,
+    );
     if (action) await this.#commitEdit(action, { deviceIndex, isClear: editName.startsWith('clear') });
   }
 
-  async runSync({ deviceIndex, exchanges = [] }) {
+  async runSync({ deviceIndex, exchangesByMethod = {} }) {
     if (this.#syncingDeviceIndexes.has(deviceIndex)) return;
-    const remainingExchanges = [...exchanges];
+    const remainingExchanges = structuredClone(exchangesByMethod);
     const sendRequest = (request) => {
-      const { fault = 'none', concurrentSteps = [] } = remainingExchanges.shift() ?? {};
+      const { fault = 'none', concurrentSteps = [] } = remainingExchanges[request.method]?.shift() ?? {};
       const runConcurrentSteps = () => this.#runSteps(concurrentSteps);
       return this.#network.sendRequest(request, { deviceIndex, fault, runConcurrentSteps });
     };

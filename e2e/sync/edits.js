@@ -33,13 +33,13 @@ const ACTION_CREATORS = {
   clearAllHistory: () => clearHistory('all'),
 };
 
-// Ids are random, so rows are ordered by title for a seed to select the same ones again.
-const sortByTitle = (rows) => rows.toSorted((first, second) => first.title.localeCompare(second.title));
+// Titles count the edits. Unlike ids and times, they are the same in each run of a seed.
+const sortNewestFirst = (rows) => rows.toSorted((first, second) => (first.title < second.title ? 1 : -1));
 const pickItem = (items, index) => items[index % items.length];
 
 /** Returns the action of an edit step, or undefined if `replica` has no row for it. `title` must be unique. */
 export function createEditAction(replica, { editName, rowIndex, targetIndex }, title) {
-  const rows = sortByTitle(replica.getLiveRows(BOOKMARKS));
+  const rows = sortNewestFirst(replica.getLiveRows(BOOKMARKS));
   const folders = rows.filter((row) => row.isFolder);
   const bookmarks = rows.filter((row) => !row.isFolder);
   return ACTION_CREATORS[editName]({
@@ -49,7 +49,7 @@ export function createEditAction(replica, { editName, rowIndex, targetIndex }, t
     row: pickItem(rows, rowIndex),
     folder: pickItem(folders, rowIndex),
     bookmark: pickItem(bookmarks, rowIndex),
-    visit: pickItem(sortByTitle(replica.getLiveRows(HISTORY_ENTRIES)), rowIndex),
+    visit: pickItem(sortNewestFirst(replica.getLiveRows(HISTORY_ENTRIES)), rowIndex),
   });
 }
 

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { runQuery } from '../../dev/server/database';
 import { getMessage, pressButton, signInAs } from '../accountSteps';
 
 export function pressExactButton({ page, t }, key) {
@@ -13,6 +14,11 @@ export async function signInAndSync(device, api, account) {
   const session = await signInAs(device, api, { plan: 'monthly', ...account });
   await expect(getMessage(device, 'sync.status.upToDate')).toBeVisible();
   return session;
+}
+
+/** Ends every subscription on the server, which has no endpoint for that. No device is told. */
+export function expireSubscriptions(databaseUrl) {
+  return runQuery(databaseUrl, 'UPDATE purchases SET expires_at = now()');
 }
 
 export async function signOutFromSettings(device, email) {

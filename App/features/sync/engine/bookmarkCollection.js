@@ -2,21 +2,12 @@ import { BOOKMARKS } from '../../../store/tables/tableSchemas';
 import { removeRows, selectPendingRows, selectRow, upsertRows } from '../../../store/tables/tablesSlice';
 import { selectBookmarkTree } from '../../bookmarks/bookmarkSelectors';
 import { listFolders } from '../../bookmarks/bookmarkTree';
+import { markAsSent } from './markAsSent';
 
-/** Replaces local rows with the server's. A confirmed tombstone is not kept, because the server keeps it. */
-function storeServerRows(serverRows) {
-  return (dispatch, getState) => {
-    const liveRows = serverRows
-      .filter((row) => !row.deleted)
-      .map((row) => ({
-        ...row,
-        serverUpdatedAt: row.updatedAt,
-        createdAt: selectRow(getState(), BOOKMARKS, row.id)?.createdAt ?? row.updatedAt,
-      }));
-    const deletedIds = serverRows.filter((row) => row.deleted).map((row) => row.id);
-    dispatch(upsertRows(BOOKMARKS, liveRows));
-    dispatch(removeRows(BOOKMARKS, deletedIds));
-  };
+/** `serverUpdatedAt` is the value that a later edit must pass, also after a correction of the clock. */
+function createLocalRow(serverRow, localRow) {
+  const { updatedAt } = serverRow;
+  return { ...serverRow, serverUpdatedAt: updatedAt, createdAt: localRow?.createdAt ?? updatedAt };
 }
 
 /** Folders go first, each after its parent, so that no push names a parent that the server lacks. */
@@ -31,29 +22,35 @@ function selectQueue(state) {
   return folders.concat(otherRows).map((row) => ({ schema: BOOKMARKS, row }));
 }
 
+/** A tombstone that is not queued gives way to its own version too: the server's copy of it, or the row that it hid. */
+function shouldReplaceRow(localRow, { version }) {
+  const localVersion = localRow?.version ?? 0;
+  return version > localVersion || (version === localVersion && localRow.deleted);
+}
+
 function applyPage({ bookmarks }) {
   return (dispatch, getState) => {
-    const newerRows = [];
-    const conflictingRows = [];
+    const queuedRows = [];
+    const newRows = [];
     for (const serverRow of bookmarks) {
       const localRow = selectRow(getState(), BOOKMARKS, serverRow.id);
       // A queued change stays. Its push returns the winner, which is at least as new as this version.
-      if (localRow?.isPending) conflictingRows.push({ ...localRow, version: serverRow.version });
-      else if (localRow?.deleted || localRow?.version !== serverRow.version) newerRows.push(serverRow);
+      if (localRow?.isPending) queuedRows.push({ ...localRow, version: serverRow.version });
+      else if (shouldReplaceRow(localRow, serverRow)) newRows.push(createLocalRow(serverRow, localRow));
     }
-    dispatch(upsertRows(BOOKMARKS, conflictingRows));
-    dispatch(storeServerRows(newerRows));
-    return newerRows.length;
+    const deletedIds = newRows.filter((row) => row.deleted).map((row) => row.id);
+    dispatch(upsertRows(BOOKMARKS, queuedRows.concat(newRows.filter((row) => !row.deleted))));
+    dispatch(removeRows(BOOKMARKS, deletedIds));
+    return newRows.length;
   };
 }
 
 function applyResults(results) {
   const isStale = ({ row, winner }) => winner?.version < row.version;
-  return storeServerRows(
-    results
-      .filter((result) => !isStale(result))
-      .map(({ row, winner }) => winner ?? { ...row, isPending: false }),
-  );
+  const rows = results
+    .filter((result) => !isStale(result))
+    .map(({ row, winner }) => markAsSent(row, winner && createLocalRow(winner, row)));
+  return upsertRows(BOOKMARKS, rows);
 }
 
 /** @type {import('./collections').Collection} */

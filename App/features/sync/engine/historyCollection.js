@@ -1,29 +1,29 @@
+import { filterRows } from '../../../store/tables/partitions';
 import {
   HISTORY_CLEARS,
   HISTORY_ENTRIES,
   HISTORY_TABLES,
   HISTORY_TOMBSTONES,
 } from '../../../store/tables/tableSchemas';
-import { removeRows, selectPendingRows, selectRow, upsertRows } from '../../../store/tables/tablesSlice';
+import {
+  removeRows,
+  selectPartitions,
+  selectPendingRows,
+  selectRow,
+  upsertRows,
+} from '../../../store/tables/tablesSlice';
 import { removeEntriesInRange } from '../../history/historyThunks';
 import { pruneHistory } from '../../history/pruneHistory';
+import { markAsSent } from './markAsSent';
 
 const getIds = (rows) => rows.map((row) => row.id);
+const getDeletedIds = (entries) => getIds(entries.filter((entry) => entry.deleted));
 
 function storeServerEntries(entries) {
   return (dispatch) => {
     const liveEntries = entries.filter((entry) => !entry.deleted);
-    const deletedIds = getIds(entries.filter((entry) => entry.deleted));
     dispatch(upsertRows(HISTORY_ENTRIES, liveEntries));
-    dispatch(removeRows(HISTORY_ENTRIES, deletedIds));
-    dispatch(removeRows(HISTORY_TOMBSTONES, deletedIds));
-  };
-}
-
-function storeServerClears(clears) {
-  return (dispatch) => {
-    clears.forEach((clear) => dispatch(removeEntriesInRange(clear)));
-    dispatch(removeRows(HISTORY_CLEARS, getIds(clears)));
+    dispatch(removeRows(HISTORY_ENTRIES, getDeletedIds(entries)));
   };
 }
 
@@ -32,19 +32,24 @@ function selectQueue(state) {
   return HISTORY_TABLES.flatMap((schema) => selectPendingRows(state, schema).map((row) => ({ schema, row })));
 }
 
-/** Selects the pulled `entries` that the device neither has nor has queued a deletion for. */
+/** Whether a tombstone or Clear is queued or sent, as opposed to made while history did not sync. */
+const isShared = (deletion) => deletion?.isPending || deletion?.version !== undefined;
+
+/** Selects the pulled `entries` that the device neither has nor has deleted. */
 function selectNewEntries(state, entries) {
-  const queuedClears = selectPendingRows(state, HISTORY_CLEARS);
-  const isDeletionQueued = ({ id, visitedAt }) =>
-    selectRow(state, HISTORY_TOMBSTONES, id)?.isPending ||
-    queuedClears.some(({ startAt, endAt }) => visitedAt >= startAt && visitedAt <= endAt);
+  const clears = filterRows(selectPartitions(state, HISTORY_CLEARS), isShared);
+  const isDeleted = ({ id, visitedAt }) =>
+    isShared(selectRow(state, HISTORY_TOMBSTONES, id)) ||
+    clears.some(({ startAt, endAt }) => visitedAt >= startAt && visitedAt <= endAt);
   const isStored = ({ id, version }) => selectRow(state, HISTORY_ENTRIES, id)?.version === version;
-  return entries.filter((entry) => entry.deleted || !(isStored(entry) || isDeletionQueued(entry)));
+  return entries.filter((entry) => entry.deleted || !(isStored(entry) || isDeleted(entry)));
 }
 
 function applyPage({ historyEntries, historyClears }) {
   return (dispatch, getState) => {
-    dispatch(storeServerClears(historyClears));
+    historyClears.forEach((clear) => dispatch(removeEntriesInRange(clear)));
+    dispatch(removeRows(HISTORY_CLEARS, getIds(historyClears)));
+    dispatch(removeRows(HISTORY_TOMBSTONES, getDeletedIds(historyEntries)));
     const newEntries = selectNewEntries(getState(), historyEntries);
     dispatch(storeServerEntries(newEntries));
     dispatch(pruneHistory());
@@ -54,9 +59,11 @@ function applyPage({ historyEntries, historyClears }) {
 
 function applyResults(results) {
   return (dispatch) => {
-    const getWinner = ({ row, winner }) => winner ?? { ...row, isPending: false };
-    dispatch(storeServerEntries(results.filter(({ schema }) => schema !== HISTORY_CLEARS).map(getWinner)));
-    dispatch(storeServerClears(results.filter(({ schema }) => schema === HISTORY_CLEARS).map(getWinner)));
+    const getRows = (table) =>
+      results.filter(({ schema }) => schema === table).map(({ row, winner }) => markAsSent(row, winner));
+    dispatch(storeServerEntries(getRows(HISTORY_ENTRIES)));
+    dispatch(upsertRows(HISTORY_TOMBSTONES, getRows(HISTORY_TOMBSTONES)));
+    dispatch(upsertRows(HISTORY_CLEARS, getRows(HISTORY_CLEARS)));
   };
 }
 

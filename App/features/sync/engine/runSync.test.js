@@ -1,6 +1,7 @@
 import { deleteRowWithUndo, tombstoneBookmarks } from '../../../store/deletionThunks';
-import { HISTORY_ENTRIES } from '../../../store/tables/tableSchemas';
-import { createErrorResponse } from '../../../testing/createFakeApi';
+import { HISTORY_ENTRIES, TABLES } from '../../../store/tables/tableSchemas';
+import { selectRowCount } from '../../../store/tables/tablesSlice';
+import { createErrorResponse, createJsonResponse } from '../../../testing/createFakeApi';
 import { createFault } from '../../../testing/createMemoryKeyValueStore';
 import {
   createBookmarkRow,
@@ -91,6 +92,20 @@ describe('pushing', () => {
     expect(getBookmarkTitles(store)).toEqual([expectedTitle, 'Waves']);
   });
 
+  test('a repeated reply that is older than the pulled row does not win', async () => {
+    const store = await openSyncedStore({ bookmarks });
+    store.dispatch(editBookmark('Tides', { title: 'Local' }));
+    const staleResult = { id: 'Tides', status: 'accepted', row: { ...bookmarks[0], version: 1 } };
+    store.api.syncServer.addRows('bookmarks', [{ ...bookmarks[0], title: 'Remote', updatedAt: NOW + 1 }]);
+    store.api.overrideRoute('POST /sync', () => createJsonResponse({ bookmarks: [staleResult] }));
+    await store.dispatch(runSync());
+
+    store.api.restoreRoute('POST /sync');
+    await store.dispatch(runSync());
+
+    expect(getBookmarkTitles(store)).toEqual(['Remote', 'Waves']);
+  });
+
   test('sends parents before their children', async () => {
     const store = await openSubscriberStore({
       bookmarks: [
@@ -122,7 +137,7 @@ describe('pushing', () => {
   test('a row that the server calls invalid stays on the device and leaves the queue', async () => {
     const store = await openSubscriberStore({ bookmarks: [bookmarks[0]] });
     const result = { id: 'Tides', status: 'rejected', reason: 'invalid_row' };
-    store.api.overrideRoute('POST /sync', () => new Response(JSON.stringify({ bookmarks: [result] })));
+    store.api.overrideRoute('POST /sync', () => createJsonResponse({ bookmarks: [result] }));
 
     await store.dispatch(runSync());
 
@@ -161,6 +176,18 @@ describe('pulling', () => {
     await store.dispatch(runSync());
 
     expect(getBookmarkTitles(store)).toEqual(['Waves']);
+  });
+
+  test('sent deletions leave storage once the pull returns them', async () => {
+    const store = await openSyncedStore({ bookmarks, historyEntries: createEntries(1) });
+    store.dispatch(tombstoneBookmarks(['Tides', 'Waves']));
+    store.dispatch(deleteRowWithUndo(HISTORY_ENTRIES, 'E0'));
+    await jest.advanceTimersByTimeAsync(10_000);
+    await store.dispatch(clearHistory('all'));
+
+    await store.dispatch(runSync());
+
+    expect(TABLES.map((schema) => selectRowCount(store.getState(), schema))).toEqual([0, 0, 0, 0]);
   });
 
   test('bookmarks sync while history cannot be read', async () => {

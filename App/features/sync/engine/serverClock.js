@@ -62,12 +62,15 @@ function correctQueuedRows(correctTime) {
  */
 function adjustClock({ sentAt, receivedAt, serverTime }) {
   return (dispatch, getState) => {
+    const checkedAt = selectClockCheckedAt(getState());
+    const isRepeatedReply = checkedAt !== null && serverTime < checkedAt;
+    if (isRepeatedReply) return;
+
     const offsetMs = selectClockOffsetMs(getState());
     const minOffsetMs = serverTime - receivedAt;
     const isWithinBounds = offsetMs >= minOffsetMs && offsetMs <= serverTime - sentAt;
     const shiftMs = isWithinBounds ? 0 : minOffsetMs - offsetMs;
     if (Math.abs(shiftMs) > CLOCK_TOLERANCE_MS) {
-      const checkedAt = selectClockCheckedAt(getState());
       dispatch(correctQueuedRows(createTimeCorrector({ shiftMs, checkedAt, serverTime })));
     }
     dispatch(setClockOffset(offsetMs + shiftMs));
