@@ -3,17 +3,19 @@ import sniffEncoding from 'html-encoding-sniffer';
 
 const CHARSET_PARAMETER = /;\s*charset\s*=\s*["']?([^\s"';,]+)/i;
 
+/** Returns the encoding that a body's BOM, Content-Type header or meta declaration names, else UTF-8. */
+export function sniffDocumentEncoding(bytes, contentType) {
+  return sniffEncoding(bytes, {
+    transportLayerEncodingLabel: contentType?.match(CHARSET_PARAMETER)?.[1],
+    defaultEncoding: 'UTF-8',
+  });
+}
+
 /**
- * Decodes a response body by its BOM, its Content-Type header or its meta declaration, else as UTF-8.
- *
  * @param {Uint8Array} bytes
  * @param {string | null} contentType
  * @returns {string}
  */
 export function decodeDocument(bytes, contentType) {
-  const encoding = sniffEncoding(bytes, {
-    transportLayerEncodingLabel: contentType?.match(CHARSET_PARAMETER)?.[1],
-    defaultEncoding: 'UTF-8',
-  });
-  return legacyHookDecode(bytes, encoding);
+  return legacyHookDecode(bytes, sniffDocumentEncoding(bytes, contentType));
 }

@@ -4,7 +4,7 @@ const FIRST_STRONG_CHARACTER =
   /([\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc])|[A-Za-z\u00c0-\u0587\u0904-\u1fff\u3040-\ud7a3]/;
 
 /** The width of one line in character cells, in which an East Asian character takes two. */
-export function getLineWidth(line) {
+function getLineWidth(line) {
   const wideCount = line.length - line.replace(WIDE_CHARACTERS, '').length;
   const tabCount = line.includes('\t') ? line.split('\t').length - 1 : 0;
   return line.length + wideCount + tabCount * (TAB_WIDTH - 1);

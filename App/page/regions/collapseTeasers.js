@@ -17,13 +17,8 @@ const GALLERY_CLASS = /gallery|slideshow/i;
 /** A plain list after a colon or a heading of its own is the author's: sources, downloads, further reading. */
 function isIntroduced({ element, start }, { blocks, kinds, headlineIndex }) {
   const previous = blocks[start - 1];
-  if (
-    !(element.flags & LIST) ||
-    element.attributes.class ||
-    start - 1 <= headlineIndex ||
-    kinds[start - 1] !== null
-  )
-    return false;
+  const isPlainList = (element.flags & LIST) !== 0 && !element.attributes.class;
+  if (!isPlainList || start - 1 <= headlineIndex || kinds[start - 1] !== null) return false;
   return (previous.type === 'heading' || previous.text.endsWith(':')) && getHeadingKind(previous) === null;
 }
 
@@ -86,6 +81,11 @@ function isInertForm({ element, start, end }, { blocks }) {
   return element.name === 'form' && !blocks.slice(start, end).some(({ type }) => type === 'form');
 }
 
+/** A heading such as "Related stories" is surer evidence than the look of a section. */
+function isAnnounced({ start }, { blocks }) {
+  return blocks.slice(Math.max(start - 1, 0), start + 1).some((block) => getHeadingKind(block) === 'related');
+}
+
 function getClutterKind(section, layout, { section: body, isArticle }) {
   const headingKind = getHeadingKind(layout.blocks[section.start]);
   if (headingKind !== null || !isArticle) return headingKind;
@@ -119,12 +119,7 @@ export function collapseTeasers(layout, content) {
   visitSections(layout.rootSection, (section) => {
     const textLength = totals.getTextLength(section);
     if (textLength === 0 || section.end - section.start < 2) return true;
-    // A heading such as "Related stories" is surer evidence than the look of a section.
-    const isAnnounced = () =>
-      layout.blocks
-        .slice(Math.max(section.start - 1, 0), section.start + 1)
-        .some((block) => getHeadingKind(block) === 'related');
-    const isMinor = textLength <= maxLength || (textLength <= maxLength * 2 && isAnnounced());
+    const isMinor = textLength <= maxLength || (textLength <= maxLength * 2 && isAnnounced(section, layout));
     if (section.start <= headlineIndex || (!isMinor && section.end > content.section.start)) return false;
     const galleryRest = isArticle ? getGalleryRest(section, layout) : null;
     const kind = galleryRest === null ? getClutterKind(section, layout, content) : 'media';

@@ -29,7 +29,14 @@ function isHiddenPage(range, { totals, rootSection, headlineIndex }) {
     : totals.getProseLength(range) > MIN_HIDDEN_PROSE_SHARE * totals.getProseLength(rootSection);
 }
 
-/** The rules that guess from names and text, as opposed to reading what the markup declares. */
+function collapseDeclaredParts(layout, hiddenRanges) {
+  for (const range of hiddenRanges) {
+    if (!isHiddenPage(range, layout)) layout.kinds.fill('hidden', range.start, range.end);
+  }
+  collapseLandmarks(layout);
+  layout.totals.excludeCollapsed(layout.kinds);
+}
+
 function collapseAroundContent(layout, isShortPage) {
   const { totals, kinds } = layout;
   collapseNamedSections(layout);
@@ -48,6 +55,22 @@ function collapseAroundContent(layout, isShortPage) {
   collapseTeasers(layout, content);
   if (!content.isArticle && !layout.isDeclaredArticle) collapseRepeats(layout);
   totals.excludeCollapsed(kinds);
+}
+
+/** Applies the rules that guess from names and text, and undoes them when they leave too little. */
+function collapseGuessedParts(layout, isShortPage) {
+  const { totals, rootSection, isDeclaredArticle } = layout;
+  const declaredKinds = layout.kinds.slice();
+  const minLength = Math.min(
+    isDeclaredArticle ? MIN_EXPANDED_ARTICLE_LENGTH : MIN_EXPANDED_LENGTH,
+    MIN_EXPANDED_SHARE * totals.getTextLength(rootSection),
+  );
+  collapseAroundContent(layout, isShortPage);
+  if (totals.getTextLength(rootSection) >= minLength) return;
+
+  layout.kinds = declaredKinds;
+  collapseBeforeContent(layout, rootSection);
+  totals.excludeCollapsed(declaredKinds);
 }
 
 /**
@@ -75,23 +98,8 @@ export function findRegions({ blocks, rootSection, closedRanges }, metadata) {
   layout.headlineIndex = headlineIndex;
 
   const isShortPage = totals.getTextLength(rootSection) < MIN_DIVISIBLE_LENGTH;
-  for (const range of hiddenRanges) {
-    if (!isHiddenPage(range, layout)) kinds.fill('hidden', range.start, range.end);
-  }
-  collapseLandmarks(layout);
-  totals.excludeCollapsed(kinds);
-
-  const declaredKinds = kinds.slice();
-  const minLength = Math.min(
-    layout.isDeclaredArticle ? MIN_EXPANDED_ARTICLE_LENGTH : MIN_EXPANDED_LENGTH,
-    MIN_EXPANDED_SHARE * totals.getTextLength(rootSection),
-  );
-  collapseAroundContent(layout, isShortPage);
-  if (totals.getTextLength(rootSection) < minLength) {
-    layout.kinds = declaredKinds;
-    collapseBeforeContent(layout, rootSection);
-    totals.excludeCollapsed(layout.kinds);
-  }
+  collapseDeclaredParts(layout, hiddenRanges);
+  collapseGuessedParts(layout, isShortPage);
   // A page of nothing but navigation is shown as it is, unless a script would add its content.
   if (!metadata.hasScripts && !layout.kinds.includes(null)) {
     layout.kinds = layout.kinds.map((kind) => (kind === 'hidden' ? kind : null));
