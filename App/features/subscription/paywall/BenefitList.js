@@ -9,18 +9,20 @@ import { Icon } from '../../../components/Icon';
 
 const BENEFIT_ICONS = { media: InfinityIcon, sync: RefreshCw, appearance: Palette, banner: Ban };
 
-export function BenefitList() {
+export function BenefitList({ hasDetails }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.list}>
+    <View style={hasDetails ? styles.list : styles.compactList}>
       {Object.entries(BENEFIT_ICONS).map(([benefitId, icon]) => (
         <View key={benefitId} accessible style={styles.benefit}>
           <Icon icon={icon} color="accent" />
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{t(`subscription.benefits.${benefitId}.title`)}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t(`subscription.benefits.${benefitId}.text`)}
-            </AppText>
+            {hasDetails && (
+              <AppText variant="caption" color="textSecondary">
+                {t(`subscription.benefits.${benefitId}.text`)}
+              </AppText>
+            )}
           </View>
         </View>
       ))}
@@ -30,6 +32,7 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   list: { gap: 12, paddingBottom: 20 },
+  compactList: { gap: 8, paddingBottom: 16 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PilcrowMark } from '../../../components/PilcrowMark';
 import { ScreenTitle, ScrollScreen } from '../../../components/Screen';
@@ -10,11 +11,17 @@ import { ActivePlan } from './ActivePlan';
 import { BenefitList } from './BenefitList';
 import { PlanCheckout } from './PlanCheckout';
 
+// A shorter window gets a compact layout, which keeps the plans and Subscribe in view without scrolling.
+const MIN_FULL_LAYOUT_HEIGHT = 700;
+
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const entitlement = useSelector(selectEntitlement);
   const quota = useSelector(selectQuota);
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT;
+  const hasTwoColumns = isCompact && width > height;
 
   function getTagline() {
     if (entitlement?.plusActive) return t('subscription.activeTagline');
@@ -24,15 +31,27 @@ export function PaywallScreen({ navigation }) {
 
   return (
     <ScrollScreen isModal>
-      <PilcrowMark size={44} />
-      <ScreenTitle>{t('subscription.name')}</ScreenTitle>
-      <ScreenSubtitle>{getTagline()}</ScreenSubtitle>
-      <BenefitList />
-      {entitlement?.plusActive ? (
-        <ActivePlan entitlement={entitlement} onDone={navigation.goBack} />
-      ) : (
-        <PlanCheckout />
-      )}
+      <View style={[styles.layout, hasTwoColumns && styles.columns]}>
+        <View style={hasTwoColumns && styles.column}>
+          {!isCompact && <PilcrowMark size={44} />}
+          <ScreenTitle>{t('subscription.name')}</ScreenTitle>
+          <ScreenSubtitle>{getTagline()}</ScreenSubtitle>
+          <BenefitList hasDetails={!isCompact} />
+        </View>
+        <View style={hasTwoColumns ? styles.column : styles.layout}>
+          {entitlement?.plusActive ? (
+            <ActivePlan entitlement={entitlement} onDone={navigation.goBack} />
+          ) : (
+            <PlanCheckout />
+          )}
+        </View>
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  layout: { flexGrow: 1 },
+  columns: { flexDirection: 'row', gap: 24 },
+  column: { flex: 1 },
+});
