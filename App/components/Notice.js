@@ -11,10 +11,12 @@ export function Notice({ icon, message, action, style }) {
   return (
     <View style={[styles.notice, style]}>
       <Icon icon={icon} size={18} color="textSecondary" />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
-      {action && <Button variant="link" labelVariant="captionStrong" {...action} />}
+      <View style={styles.content}>
+        <AppText variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+        {action && <Button variant="link" labelVariant="captionStrong" style={styles.action} {...action} />}
+      </View>
     </View>
   );
 }
@@ -30,5 +32,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.block,
     backgroundColor: colors.fill,
   },
-  message: { flex: 1, paddingVertical: 8 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    paddingVertical: 10,
+  },
+  // An action that would leave the message less than its basis moves under it.
+  message: { flexGrow: 1, flexBasis: '60%' },
+  action: { maxWidth: '100%', marginVertical: -10 },
 }));

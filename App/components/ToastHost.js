@@ -6,8 +6,10 @@ import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOOLBAR_CLEARANCE = 116;
+const KEYBOARD_GAP = 12;
 
 // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
 const TOAST_CONFIG = {
@@ -18,12 +20,15 @@ const TOAST_CONFIG = {
 /** Draws the toasts of `showToast`. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + TOOLBAR_CLEARANCE}
+      bottomOffset={insets.bottom + Math.max(TOOLBAR_CLEARANCE, keyboardHeight + KEYBOARD_GAP)}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
     />
   );
 }
@@ -39,7 +44,7 @@ function MessageToast({ message, action, onHide }) {
 
   return (
     <View style={styles.toast}>
-      <AppText color="background" numberOfLines={4} style={styles.message}>
+      <AppText color="background" numberOfLines={6} style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -57,13 +62,19 @@ const useStyles = createStylesHook(({ colors }) => ({
   toast: {
     width: '90%',
     maxWidth: 440,
-    minHeight: 50,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    rowGap: 4,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
     borderRadius: RADII.control,
     backgroundColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
-  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 12, fontSize: 15 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 16 },
+  // The action moves under the message when the two do not fit on one line.
+  message: { flexGrow: 1, flexShrink: 1, fontSize: 15 },
+  action: { minWidth: MIN_TOUCH_SIZE, margin: -12, padding: 12 },
 }));
