@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChangeText, trailing, style, ...in
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value === '' && styles.emptyInput]}
         {...inputProps}
       />
       {trailing ?? clearButton}
@@ -50,4 +50,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   input: { flex: 1, marginLeft: 8 },
+  emptyInput: { marginRight: 8 },
 }));

@@ -14,7 +14,7 @@ import { RADII } from '../../../theme/tokens';
 import { goHome } from '../../tabs/navigationThunks';
 
 // Below this window width, at a text scale of 1, the four labels need two rows.
-const MIN_SINGLE_ROW_WIDTH = 384;
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** The menu's tiles for the app's own screens. */
 export function MenuShortcuts({ onClose }) {
@@ -45,7 +45,7 @@ export function MenuShortcuts({ onClose }) {
           style={[styles.tile, hasTwoRows && styles.wideTile]}
         >
           <Icon icon={shortcut.icon} />
-          <AppText variant="caption" style={styles.label}>
+          <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
             {shortcut.label}
           </AppText>
         </Touchable>
@@ -57,7 +57,8 @@ export function MenuShortcuts({ onClose }) {
 const useStyles = createStylesHook(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: 4,
     paddingVertical: 12,
@@ -66,6 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  wideTile: { minWidth: '40%' },
+  wideTile: { flexBasis: 'auto', minWidth: '48%', flexDirection: 'row', gap: 10, paddingHorizontal: 14 },
   label: { fontSize: 12, textAlign: 'center' },
 }));
