@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Folder from 'lucide-react-native/icons/folder';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -7,7 +9,7 @@ import { useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
 import { CardSegment } from '../../components/Card';
 import { IconTile } from '../../components/Initial';
-import { NavigationRow } from '../../components/NavigationRow';
+import { Row } from '../../components/Row';
 import { RowWithMenu } from '../../components/RowWithMenu';
 import { SiteRow } from '../../components/SiteRow';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -41,6 +43,7 @@ export const BookmarkRow = memo(function BookmarkRow({ row, index, rowCount, isR
         as={row.isFolder ? FolderRow : PageRow}
         row={row}
         name={row.title}
+        trailingIcon={row.isFolder ? ChevronRight : isReorderable && GripVertical}
         actions={actions}
         onOpenMenu={openMenu}
         onLongPress={isReorderable ? startDragWithHaptic : openMenu}
@@ -60,7 +63,7 @@ function FolderRow({ row: { id, title }, ...rowProps }) {
   const navigation = useNavigation();
   const count = useSelector((state) => getUnsortedChildren(selectBookmarkTree(state), id).length);
   return (
-    <NavigationRow
+    <Row
       aria-label={t('bookmarks.folderLabel', { title, count })}
       leading={<IconTile icon={Folder} />}
       title={title}
