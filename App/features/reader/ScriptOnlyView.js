@@ -1,12 +1,13 @@
 import CodeXml from 'lucide-react-native/icons/code-xml';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MessageView } from '../../components/MessageView';
-import { getDisplayHost } from '../../network/displayUrl';
+import { SiteRow } from '../../components/SiteRow';
+import { getPageName } from '../../network/displayUrl';
 import { useServices } from '../../services/ServicesContext';
 import { useReader } from './ReaderContext';
 
@@ -15,7 +16,7 @@ export function ScriptOnlyView() {
   const { t } = useTranslation();
   const { shareLink } = useServices();
   const { page, finalUrl } = useReader().pageLoad;
-  const title = page.title || getDisplayHost(finalUrl);
+  const title = getPageName({ title: page.title, url: finalUrl });
   return (
     <MessageView
       icon={CodeXml}
@@ -23,10 +24,12 @@ export function ScriptOnlyView() {
       message={t('reader.needsScripts.message')}
     >
       <Card style={styles.card}>
-        <View style={styles.summary}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {page.description !== '' && <AppText color="textSecondary">{page.description}</AppText>}
-        </View>
+        <SiteRow title={title} url={finalUrl} lineCount={3} />
+        {page.description !== '' && (
+          <AppText color="textSecondary" style={styles.description}>
+            {page.description}
+          </AppText>
+        )}
       </Card>
       <Button icon={Share} label={t('common.share')} onPress={() => shareLink({ title, url: finalUrl })} />
     </MessageView>
@@ -35,5 +38,5 @@ export function ScriptOnlyView() {
 
 const styles = StyleSheet.create({
   card: { width: 320, maxWidth: '100%', marginBottom: 4 },
-  summary: { gap: 4, padding: 16 },
+  description: { padding: 14 },
 });

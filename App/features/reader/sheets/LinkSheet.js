@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Glasses from 'lucide-react-native/icons/glasses';
+import HatGlasses from 'lucide-react-native/icons/hat-glasses';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function LinkSheet({ href, text, isIncognito, onClose }) {
     },
     {
       label: t('reader.link.openInIncognito'),
-      icon: Glasses,
+      icon: HatGlasses,
       onPress: () => openNewTab({ url, isIncognito: true }),
     },
   ];

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { MessageView } from '../../../components/MessageView';
+import { SCREEN_MARGIN } from '../../../theme/tokens';
 import { useReader } from '../../reader/ReaderContext';
 import { duckDuckGo } from '../engines/duckDuckGo';
 import { SEARCH_ENGINES } from '../searchEngines';
@@ -36,4 +37,5 @@ export const SearchFailureBlock = memo(function SearchFailureBlock({ block: { re
   );
 });
 
-const styles = StyleSheet.create({ failure: { paddingTop: 48 } });
+// `MessageView` has screen margins of its own, so the Reader's are cancelled.
+const styles = StyleSheet.create({ failure: { paddingTop: 16, marginHorizontal: -SCREEN_MARGIN } });
