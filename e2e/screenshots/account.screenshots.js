@@ -73,6 +73,9 @@ test('expired code and rate limit', async ({ device, api, databaseUrl, capture }
   await showMessage(device, 'account.errors.code_expired');
   await capture('account-code-expired');
 
+  await device.page.route('**/auth/code', (route) =>
+    route.fulfill({ status: 429, headers: { 'Retry-After': '900' }, json: { code: 'rate_limited' } }),
+  );
   await pressButton(device, 'common.back');
   await submitEmail(device, email);
   await showMessage(device, 'account.signIn.haveCode');

@@ -1,3 +1,4 @@
+import { IDLE_TIMEOUT_MS } from '../../App/network/sendRequest';
 import { test } from '../support/fixtures';
 
 const ERROR_TITLE_KEYS = {
@@ -12,6 +13,10 @@ const ERROR_TITLE_KEYS = {
   '/redirect/mail': 'loadError.invalidRedirect.title',
   '/files/chart.pdf': 'loadError.unsupportedType.title',
 };
+
+const LONG_HOST = 'proceedings.royal-society-of-coastal-and-estuarine-studies.example';
+const LONG_TITLE =
+  'On the semidiurnal inequality of tides in shallow estuaries, with observations from forty harbours over nineteen years';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
@@ -86,6 +91,38 @@ test('loading and errors', async ({ device, page, t, capture }) => {
   await device.openAddress('harbour.example/article');
   await page.getByText(t('loadError.offline.title')).waitFor();
   await capture('load-offline');
+});
+
+test('timeout', async ({ device, page, t, capture }) => {
+  await page.clock.install();
+  await device.openAddress('harbour.example/errors/timeout');
+  await page.getByRole('button', { name: t('browser.stop'), exact: true }).waitFor();
+  await page.clock.fastForward(IDLE_TIMEOUT_MS);
+  await page.getByText(t('loadError.timeout.title')).waitFor();
+  await capture('load-timeout');
+});
+
+test('a long title on a long, insecure host', async ({ device, network, page, t, capture }) => {
+  const paragraphs = '<p>The harbour keeps its own clock, and it runs fifty minutes slow.</p>'.repeat(60);
+  network.setResponse(`http://${LONG_HOST}/`, {
+    body: `<title>${LONG_TITLE}</title><h1>${LONG_TITLE}</h1>${paragraphs}`,
+  });
+  await device.openAddress(`http://${LONG_HOST}/volume-12/tides`);
+  await page.getByTestId('reader').waitFor();
+  await capture('long-title-reader');
+  await page.getByTestId('reader').hover();
+  await page.mouse.wheel(0, 600);
+  await capture('long-title-scrolled');
+  await page.mouse.wheel(0, -600);
+  await pressButton(page, t('menu.title'));
+  await capture('long-title-menu');
+  await device.pressBackButton();
+  await pressButton(page, t('browser.tabsButton', { count: 1 }));
+  await capture('long-title-tabs');
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('bookmarks.bookmarkPage'));
+  await pressButton(page, t('bookmarks.pageIsBookmarked'));
+  await capture('long-title-bookmarked');
 });
 
 test('tabs', async ({ device, page, t, capture }) => {

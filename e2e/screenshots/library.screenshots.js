@@ -95,6 +95,33 @@ test('history and completions', async ({ device, page, capture, t }) => {
   await capture('history-clear');
 });
 
+test('start with recent bookmarks and the promotion', async ({ device, page, ads, capture, t }) => {
+  ads.setHasFill(false);
+  await seedLibrary(device, { outline: SAMPLE_OUTLINE });
+  await device.openAddress('almanac.example/article');
+  await pressButton(page, t('bookmarks.pageIsBookmarked'));
+  await capture('bookmarks-toolbar-sheet');
+  await device.pressBackButton();
+  await pressButton(page, t('menu.title'));
+  await pressButton(page, t('menu.home'));
+  await page.getByText(t('banner.plus.text')).waitFor();
+  await capture('start-recent-bookmarks');
+});
+
+test('history while loading', async ({ device, page, capture, t }) => {
+  // AsyncStorage resolves with the result of `getItem`, so a promise that never settles keeps the read pending.
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function getItemOrHang(key) {
+      return key.startsWith('historyEntries/') ? new Promise(() => {}) : getItem.call(this, key);
+    };
+  });
+  await seedLibrary(device, { visits: SAMPLE_VISITS });
+  await pressButton(page, t('menu.history'));
+  await page.getByLabel(t('history.loading')).waitFor();
+  await capture('history-loading');
+});
+
 test('storage failures', async ({ device, page, capture, t }) => {
   await injectStorageFault(page, 'getItem', 'historyEntries/');
   await injectStorageFault(page, 'setItem', 'historyEntries/');
