@@ -29,6 +29,7 @@ describe('metadata', () => {
     ['0; url=/plain', '/plain'],
     ["5;URL='/plain'", '/plain'],
     ['30', null],
+    ['1800; url=/logout', null],
     ['30; url=page', null],
   ])('reads the refresh "%s" as %s', (content, refreshUrl) => {
     expect(parse(`<noscript><meta http-equiv="Refresh" content="${content}"></noscript>`)).toMatchObject({

@@ -4,6 +4,8 @@ import { collapseWhitespace, getTextContent } from '../tree/element';
 
 const MAX_METADATA_LENGTH = 1000;
 const MAX_URL_LENGTH = 8192;
+/** A refresh with a longer delay is a session timeout, and not a redirect. */
+const MAX_REFRESH_DELAY_SECONDS = 30;
 const FORUM_URL = /\/(?:forums?|threads?|comments|showthread|viewtopic)[/.]/i;
 const REFRESH_TARGET = /^[\d.]+\s*[;,\s]\s*(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.*))/i;
 
@@ -38,6 +40,7 @@ function getMetaContents(elements) {
 }
 
 function getRefreshUrl(content, baseUrl, documentUrl) {
+  if (Number.parseFloat(content) > MAX_REFRESH_DELAY_SECONDS) return null;
   const match = REFRESH_TARGET.exec(collapseWhitespace(content ?? ''));
   const target = (match?.[1] ?? match?.[2] ?? match?.[3] ?? '').trim();
   // A refresh to the page's own address is a timed reload.
