@@ -4,6 +4,12 @@ const path = require('node:path');
 const LICENSES_PATH = 'App/assets/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)/;
 
+const MONOSPACED_FONT_LICENSE = {
+  name: 'JetBrains Mono',
+  license: 'OFL-1.1',
+  text: fs.readFileSync('App/assets/fonts/OFL.txt', 'utf8').trim(),
+};
+
 function readLicense(packageDirectory) {
   const readText = (fileName) => fs.readFileSync(path.join(packageDirectory, fileName), 'utf8').trim();
   const { name, license } = JSON.parse(readText('package.json'));
@@ -24,7 +30,7 @@ function formatLicenses(bundles) {
   const directories = modulePaths.flatMap(
     (modulePath) => modulePath.match(PACKAGE_DIRECTORY_PATTERN)?.[1] ?? [],
   );
-  const licenses = [...new Set(directories)].sort().map(readLicense);
+  const licenses = [...new Set(directories)].sort().map(readLicense).concat(MONOSPACED_FONT_LICENSE);
   const licensesByName = new Map(licenses.map((license) => [license.name, license]));
   const sortedLicenses = [...licensesByName.keys()].sort().map((name) => licensesByName.get(name));
   return `${JSON.stringify(sortedLicenses, null, 2)}\n`;

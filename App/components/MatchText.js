@@ -9,14 +9,10 @@ export function MatchText({ text, query }) {
   return (
     <>
       {text.slice(0, start)}
-      <StrongText>{text.slice(start, start + query.length)}</StrongText>
+      <Text style={styles.strong}>{text.slice(start, start + query.length)}</Text>
       {text.slice(start + query.length)}
     </>
   );
-}
-
-export function StrongText({ children }) {
-  return <Text style={styles.strong}>{children}</Text>;
 }
 
 const styles = StyleSheet.create({ strong: { fontWeight: '700' } });

@@ -6,3 +6,10 @@ export const SheetContext = createContext(null);
 export function useSheetHost() {
   return useContext(SheetContext);
 }
+
+/** Separate from `SheetContext`, so that opening a sheet does not render every control again. */
+export const OpenSheetContext = createContext(false);
+
+export function useHasOpenSheet() {
+  return useContext(OpenSheetContext);
+}

@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
-import { SheetContext } from './SheetContext';
+import { OpenSheetContext, SheetContext } from './SheetContext';
 
 /** Draws sheets above `children`, hides `children` from screen readers meanwhile, and returns focus afterwards. */
 export function SheetHost({ children }) {
@@ -36,7 +36,7 @@ export function SheetHost({ children }) {
     <SheetContext value={sheetHost}>
       <PortalProvider>
         <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>
-          {children}
+          <OpenSheetContext value={hasOpenSheet}>{children}</OpenSheetContext>
         </View>
       </PortalProvider>
     </SheetContext>

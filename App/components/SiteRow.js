@@ -1,4 +1,4 @@
-import { getDisplayHost } from '../network/displayUrl';
+import { getDisplayHost, getPageName } from '../network/displayUrl';
 import { Initial } from './Initial';
 import { Row } from './Row';
 
@@ -8,7 +8,7 @@ export function SiteRow({ title, url, ...rowProps }) {
   return (
     <Row
       leading={<Initial name={host} />}
-      title={title || host}
+      title={getPageName({ title, url })}
       subtitle={host}
       lineCount={1}
       {...rowProps}

@@ -26,3 +26,8 @@ export function getDisplayPath(url) {
 export function isSecureUrl(url) {
   return url.startsWith('https:');
 }
+
+/** Returns the title of a page, or its host if it has none. */
+export function getPageName({ title, url }) {
+  return title || getDisplayHost(url);
+}

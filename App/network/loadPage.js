@@ -6,6 +6,7 @@ import { sendRequest } from './sendRequest';
 import { normalizeWebUrl, splitFragment } from './webUrl';
 
 const MAX_REDIRECT_COUNT = 10;
+const UTF8_BYTE_SEQUENCE = /[\xC2-\xF4][\x80-\xBF]+/g;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 
 /**
@@ -17,33 +18,39 @@ const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
  * @property {number} loadMs
  * @property {'sizeLimit' | 'interrupted' | 'stopped' | null} truncation Why only a part of the document arrived.
  * @property {'html' | 'text'} format
+ * @property {string} encoding The document's character encoding, in which its forms are submitted.
  * @property {string} source The decoded document, which "Save for offline" stores.
  * @property {import('../page/pageModel').Page} page
  */
 
-/** Makes one request. Returns `{ location }` for a redirect, else `{ content }`. */
+function readLocation(headers) {
+  // A repeated header arrives comma-joined, and raw UTF-8 can arrive as one character per byte.
+  const location = [...new Set(headers.get('location').split(', '))].join(', ');
+  return location.replace(UTF8_BYTE_SEQUENCE, (bytes) => escape(bytes));
+}
+
+/** Makes one request. Returns `{ content }`, or `{ redirectUrl }`, which is null if it must not be followed. */
 async function requestPage(url, cookieJar, { fetch, stopSignal, onProgress, parseHtml }) {
   const response = await sendRequest(url, { fetch, stopSignal, headers: cookieJar.getRequestHeaders(url) });
   const { status, headers } = response;
-  const createRedirect = (location) => {
+  const createRedirect = (location, baseUrl) => {
     cookieJar.storeCookies(url, headers);
-    return { location };
+    return { redirectUrl: normalizeWebUrl(location, baseUrl) };
   };
 
   if (REDIRECT_STATUSES.has(status) && headers.has('location')) {
     response.close();
-    return createRedirect(headers.get('location'));
+    return createRedirect(readLocation(headers), url);
   }
   const decodedDocument = await readDocument(response, { url, onProgress }).finally(response.close);
   const page = parseDocument(decodedDocument, { url, parseHtml });
-  if (page.refreshUrl !== null && page.blocks.length === 0) return createRedirect(page.refreshUrl);
+  if (page.refreshUrl !== null && page.blocks.length === 0)
+    return createRedirect(page.refreshUrl, page.baseUrl);
   return { content: { ...decodedDocument, status, page } };
 }
 
-function resolveRedirect(location, url) {
-  const targetUrl = normalizeWebUrl(location, url);
-  if (targetUrl === null) throw new LoadError('invalidRedirect', { url });
-  // A target without a fragment inherits the fragment of the request (RFC 9110, section 10.2.2).
+/** A redirect's target without a fragment takes that of the request (RFC 9110, section 10.2.2). */
+function inheritFragment(targetUrl, url) {
   const { fragment } = splitFragment(url);
   return fragment === null || targetUrl.includes('#') ? targetUrl : `${targetUrl}#${fragment}`;
 }
@@ -72,13 +79,14 @@ export async function loadPage(address, options) {
   const cookieJar = createCookieJar();
 
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
-    const { location, content } = await requestPage(url, cookieJar, options);
+    const { redirectUrl, content } = await requestPage(url, cookieJar, options);
     if (content) {
       assertHasContent(content, url);
       const loadMs = Math.round(performance.now() - startTime);
       return { ...content, finalUrl: url, requestCount: redirectCount + 1, loadMs };
     }
-    url = resolveRedirect(location, url);
+    if (redirectUrl === null) throw new LoadError('invalidRedirect', { url });
+    url = inheritFragment(redirectUrl, url);
   }
   throw new LoadError('tooManyRedirects', { url: normalizeWebUrl(address) });
 }

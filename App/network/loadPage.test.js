@@ -97,6 +97,16 @@ describe('redirects', () => {
     await expect(loadResponse(createRedirect(location))).rejects.toMatchObject({ kind: 'invalidRedirect' });
   });
 
+  test.each([
+    ['raw UTF-8', '/caf\u00c3\u00a9', 'https://a.example/caf%C3%A9'],
+    ['decoded text', '/café', 'https://a.example/caf%C3%A9'],
+    ['a repeated value', '/b, /b', 'https://a.example/b'],
+  ])('follows a Location header with %s', async (description, location, expectedUrl) => {
+    const fetch = createFakeFetch({ [PAGE_URL]: createRedirect(location), [expectedUrl]: DONE_RESPONSE });
+
+    expect((await loadPage(PAGE_URL, { fetch })).finalUrl).toBe(expectedUrl);
+  });
+
   test('keeps the fragment of the address', async () => {
     const pageLoad = await loadPage(`${PAGE_URL}0#notes`, { fetch: createRedirectChain(1) });
 

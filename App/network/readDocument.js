@@ -1,4 +1,4 @@
-import { decodeDocument } from '../page/decodeDocument';
+import { decodeDocument, sniffDocumentEncoding } from '../page/decodeDocument';
 import { getDocumentFormat, getMediaType } from './documentFormat';
 import { LoadError } from './LoadError';
 
@@ -18,7 +18,7 @@ function estimateProgress(byteCount, headers) {
 /**
  * Downloads and decodes the body of a `sendRequest` response.
  *
- * @returns {Promise<{ format: 'html' | 'text', source: string, byteCount: number, truncation: string | null }>}
+ * @returns The `format`, `encoding`, `source`, `byteCount` and `truncation` of a `PageLoad`.
  * @throws {LoadError} When the body is not text, or nothing of it arrives.
  */
 export async function readDocument(response, { url, onProgress }) {
@@ -45,5 +45,6 @@ export async function readDocument(response, { url, onProgress }) {
       isByteCountPartial: truncation !== null,
     });
   }
-  return { format, source: decodeDocument(bytes, contentType), byteCount, truncation };
+  const encoding = sniffDocumentEncoding(bytes, contentType);
+  return { format, encoding, source: decodeDocument(bytes, contentType), byteCount, truncation };
 }

@@ -1,9 +1,9 @@
 import { getNetworkErrorKind, LoadError } from './LoadError';
 import { USER_AGENT } from './userAgent';
-import { splitFragment } from './webUrl';
+import { getRequestUrl } from './webUrl';
 
-export const MAX_DOCUMENT_BYTES = 5_000_000;
-export const IDLE_TIMEOUT_MS = 30_000;
+const MAX_DOCUMENT_BYTES = 5_000_000;
+const IDLE_TIMEOUT_MS = 30_000;
 
 /** Aborts one request when `stopSignal` fires or no data arrives for `IDLE_TIMEOUT_MS`, and records which. */
 function createRequestGuard(stopSignal) {
@@ -52,7 +52,7 @@ export async function sendRequest(url, { fetch, headers, stopSignal }) {
 
   let response;
   try {
-    response = await fetch(splitFragment(url).documentUrl, {
+    response = await fetch(getRequestUrl(url), {
       method: 'GET',
       headers: { Accept: 'text/html', 'User-Agent': USER_AGENT, ...headers },
       redirect: 'manual',

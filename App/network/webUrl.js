@@ -4,6 +4,7 @@ export const MAX_URL_LENGTH = 8192;
 
 // On Android, expo/fetch reads any URL with this prefix from the local file system.
 const LOCAL_FILE_PREFIX = 'http://filesystem.local';
+const FORBIDDEN_URI_CHARACTERS = /[[\]|{}^`\\]|%(?![\da-f]{2})/gi;
 const WEB_PROTOCOLS = new Set(['http:', 'https:']);
 const BLOCKED_PROTOCOLS = new Set([
   'javascript:',
@@ -53,4 +54,15 @@ export function splitFragment(url) {
   const hashIndex = url.indexOf('#');
   if (hashIndex === -1) return { documentUrl: url, fragment: null };
   return { documentUrl: url.slice(0, hashIndex), fragment: url.slice(hashIndex + 1) };
+}
+
+/**
+ * Returns a normalized URL as it is handed to native code: without its fragment, and with the characters escaped that
+ * RFC 3986 forbids. iOS would otherwise escape the whole URL again, turning `%20` into `%2520`.
+ */
+export function getRequestUrl(url) {
+  const { documentUrl } = splitFragment(url);
+  const pathStart = documentUrl.indexOf('/', 'https://'.length);
+  const path = documentUrl.slice(pathStart).replace(FORBIDDEN_URI_CHARACTERS, encodeURIComponent);
+  return documentUrl.slice(0, pathStart) + path;
 }

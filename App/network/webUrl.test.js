@@ -1,4 +1,4 @@
-import { resolveLink } from './webUrl';
+import { getRequestUrl, resolveLink } from './webUrl';
 
 const BASE_URL = 'https://a.example/docs/intro';
 
@@ -31,4 +31,11 @@ test.each([
 
 test('refuses a URL of more than 8,192 characters', () => {
   expect(resolveLink(`/${'a'.repeat(8192)}`, BASE_URL)).toBeNull();
+});
+
+test.each([
+  ['https://a.example/?t=A|B%20C&f[]=5%#top', 'https://a.example/?t=A%7CB%20C&f%5B%5D=5%25'],
+  ['http://[2001:db8::1]/a', 'http://[2001:db8::1]/a'],
+])('requests %s as %s', (url, expectedUrl) => {
+  expect(getRequestUrl(url)).toBe(expectedUrl);
 });

@@ -1,5 +1,7 @@
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createHtmlResponse } from './fakeFetch';
-import { pressButton } from './renderApp';
+import { pressButton, triggerEvent } from './renderApp';
 
 /** Two linked pages, for tests that need something to browse. */
 export const HARBOUR_ROUTES = {
@@ -26,4 +28,10 @@ export async function openIncognitoTab() {
 export async function chooseMenuItem(name) {
   await pressButton('Menu');
   await pressButton(name);
+}
+
+/** Drags the slider called `label` to `value`. */
+export function setSliderValue(label, value) {
+  const slider = screen.getByRole('adjustable', { name: label }).findByType(Slider);
+  return triggerEvent(() => fireEvent(slider, 'valueChange', value));
 }

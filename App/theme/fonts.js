@@ -6,10 +6,6 @@ import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular
 import { EBGaramond_400Regular_Italic } from '@expo-google-fonts/eb-garamond/400Regular_Italic';
 import { EBGaramond_600SemiBold } from '@expo-google-fonts/eb-garamond/600SemiBold';
 import { EBGaramond_600SemiBold_Italic } from '@expo-google-fonts/eb-garamond/600SemiBold_Italic';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
-import { JetBrainsMono_400Regular_Italic } from '@expo-google-fonts/jetbrains-mono/400Regular_Italic';
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
-import { JetBrainsMono_700Bold_Italic } from '@expo-google-fonts/jetbrains-mono/700Bold_Italic';
 import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
 import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
@@ -30,11 +26,12 @@ const FONT_FILES = {
     bold: SourceSerif4_600SemiBold,
     boldItalic: SourceSerif4_600SemiBold_Italic,
   },
+  // React Native cannot turn ligatures off, so these files have none. See assets/fonts/README.md.
   mono: {
-    regular: JetBrainsMono_400Regular,
-    italic: JetBrainsMono_400Regular_Italic,
-    bold: JetBrainsMono_700Bold,
-    boldItalic: JetBrainsMono_700Bold_Italic,
+    regular: require('../assets/fonts/JetBrainsMono-Regular.ttf'),
+    italic: require('../assets/fonts/JetBrainsMono-Italic.ttf'),
+    bold: require('../assets/fonts/JetBrainsMono-Bold.ttf'),
+    boldItalic: require('../assets/fonts/JetBrainsMono-BoldItalic.ttf'),
   },
   literata: {
     regular: Literata_400Regular,
@@ -79,8 +76,5 @@ export function getFontStyle(familyId, { isBold = false, isItalic = false } = {}
   if (familyId === 'system') {
     return { fontWeight: isBold ? '600' : '400', fontStyle: isItalic ? 'italic' : 'normal' };
   }
-  const fontFamily = `${familyId}-${getFaceName(isBold, isItalic)}`;
-  return familyId === 'mono'
-    ? { fontFamily, fontVariant: ['no-common-ligatures', 'no-contextual'] }
-    : { fontFamily };
+  return { fontFamily: `${familyId}-${getFaceName(isBold, isItalic)}` };
 }

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -35,11 +35,17 @@ export function AddressScreen({ navigation }) {
   const { suggestionsOn } = useSelector(selectSettings);
   const [text, setText] = useState(tab.entry.url ?? '');
   const [errorMessage, setErrorMessage] = useState(null);
+  const inputRef = useRef(null);
 
   const query = text.trim().replace(/\s+/g, ' ');
   const address = resolveAddress(text);
   const sendsSuggestions = suggestionsOn && !tab.isIncognito && engine.getSuggestionsUrl !== undefined;
   const suggestions = useSuggestions(query, { engine, isEnabled: sendsSuggestions });
+
+  // On iOS, `selectTextOnFocus` applies to this call and not to `autoFocus`.
+  useEffect(() => {
+    inputRef.current.focus();
+  }, []);
 
   function changeText(nextText) {
     setText(nextText);
@@ -66,7 +72,7 @@ export function AddressScreen({ navigation }) {
           value={text}
           onChangeText={changeText}
           onSubmitEditing={submitText}
-          autoFocus
+          ref={inputRef}
           selectTextOnFocus
           autoComplete="off"
           keyboardType="web-search"

@@ -1,5 +1,7 @@
 import { normalizeWebUrl } from '../../network/webUrl';
 
+// Zero-width spaces and direction marks, which other apps put around a copied link.
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 const IP_ADDRESS_PATTERN = /^(\d{1,3}(\.\d{1,3}){3}|\[[\da-f:.]+\])$/i;
 const LABEL_PATTERN = /^[\w\u00a1-\u2fff\u3040-\uffff-]+$/;
@@ -35,7 +37,7 @@ function normalizeAuthority(text) {
  * @returns {{ kind: 'url', url: string } | { kind: 'search' | 'invalid' | 'empty', url: null }}
  */
 export function resolveAddress(input) {
-  const text = normalizeAuthority(input.trim());
+  const text = normalizeAuthority(input.replace(INVISIBLE_CHARACTERS, '').trim());
   if (text === '') return { kind: 'empty', url: null };
   if (WEB_SCHEME_PATTERN.test(text)) {
     const url = normalizeWebUrl(text);

@@ -7,6 +7,7 @@ test.each([
   ['  https://a.example/x\r\n', 'https://a.example/x'],
   ['https://a.example/long\n-path', 'https://a.example/long-path'],
   ['\u00a0a.example\ufeff', 'https://a.example/'],
+  ['\u202ahttps://a.example/x\u200e', 'https://a.example/x'],
   ['192.0.2.1', 'https://192.0.2.1/'],
   ['[2001:db8::1]:8443', 'https://[2001:db8::1]:8443/'],
   ['localhost:3000', 'https://localhost:3000/'],

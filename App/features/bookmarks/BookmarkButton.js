@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/showToast';
-import { getDisplayHost } from '../../network/displayUrl';
+import { getPageName } from '../../network/displayUrl';
 import { useServices } from '../../services/ServicesContext';
 import { BOOKMARKS } from '../../store/tables/tableSchemas';
 import { useUndoableDeletion } from '../../store/useUndoableDeletion';
@@ -28,7 +28,7 @@ export function BookmarkButton({ title, url }) {
   const openForm = (bookmarkId) => navigation.navigate('BookmarkForm', { bookmarkId });
 
   function bookmarkPage() {
-    const bookmarkId = dispatch(addBookmark({ title: title || getDisplayHost(url), url }));
+    const bookmarkId = dispatch(addBookmark({ title: getPageName({ title, url }), url }));
     if (bookmarkId === null) {
       showToast(t('bookmarks.limitReached', { limit: MAX_BOOKMARK_COUNT }));
       return;

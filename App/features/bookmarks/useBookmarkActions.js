@@ -33,13 +33,13 @@ export function useReorder(rowCount) {
 export function useBookmarkActions({ row, index, rowCount, isReorderable, onDeleteFolder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openNewTab } = useTabActions();
+  const { openPageInNewTab } = useTabActions();
   const reorderRow = useReorder(rowCount);
   const deleteBookmark = useUndoableDeletion(BOOKMARKS, t('bookmarks.deleted'));
   const { id, isFolder, url } = row;
 
   return [
-    !isFolder && { icon: Plus, label: t('bookmarks.openInNewTab'), onPress: () => openNewTab({ url }) },
+    !isFolder && { icon: Plus, label: t('bookmarks.openInNewTab'), onPress: () => openPageInNewTab(url) },
     {
       icon: Pencil,
       label: isFolder ? t('bookmarks.rename') : t('bookmarks.edit'),

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { useHasOpenSheet } from '../../components/SheetContext';
 import { useBackButton } from '../../components/useBackButton';
 import { useServices } from '../../services/ServicesContext';
 import { createStylesHook } from '../../theme/ThemeContext';
@@ -16,7 +17,7 @@ import { TabContent } from './TabContent';
 import { BottomToolbar, TOOLBAR_OVERLAP } from './toolbar/BottomToolbar';
 import { BrowserHeader } from './toolbar/BrowserHeader';
 import { useToolbarCollapse } from './toolbar/useToolbarCollapse';
-import { useLoadAnnouncements } from './useLoadAnnouncements';
+import { useLoadFeedback } from './useLoadFeedback';
 
 const MIN_TOP_TOOLBAR_WIDTH = 600;
 
@@ -26,6 +27,7 @@ export function BrowserScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasOpenSheet = useHasOpenSheet();
   const { pageCache } = useServices();
   const hasTopToolbar = useWindowDimensions().width >= MIN_TOP_TOOLBAR_WIDTH;
   const tab = useSelector(selectActiveTab);
@@ -44,8 +46,11 @@ export function BrowserScreen() {
   useEffect(() => {
     dispatch(closeFind());
   }, [dispatch, pageView]);
-  useBackButton(() => dispatch(isFindOpen ? closeFind() : goBack()), isFocused && (isFindOpen || canGoBack));
-  useLoadAnnouncements(tab);
+  useBackButton(
+    () => dispatch(isFindOpen ? closeFind() : goBack()),
+    isFocused && !hasOpenSheet && (isFindOpen || canGoBack),
+  );
+  useLoadFeedback(tab, pageView !== null);
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>

@@ -19,7 +19,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { getHost } from '../../network/displayUrl';
 import { useServices } from '../../services/ServicesContext';
 import { goBack, openUrl, reloadPage } from '../tabs/navigationThunks';
-import { getStatusLabel } from './getStatusLabel';
+import { getErrorTitle } from './errorLabels';
 
 /** The icon and the next steps of each error kind. The first step is the primary button. */
 const PRESENTATIONS = {
@@ -59,8 +59,7 @@ export function LoadErrorView({ error, canGoBack }) {
   const { formatByteCount } = useFormatters();
   const actions = useErrorActions(error.url, canGoBack);
   const { icon, actionNames } = PRESENTATIONS[error.kind];
-  const title =
-    error.kind === 'httpStatus' ? getStatusLabel(error.status, t) : t(`loadError.${error.kind}.title`);
+  const title = getErrorTitle(error, t);
   const size = error.byteCount === undefined ? '' : formatByteCount(error.byteCount);
   const message = t(`loadError.${error.kind}.message`, {
     host: getHost(error.url),

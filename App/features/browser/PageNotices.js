@@ -10,15 +10,15 @@ import { createStylesHook } from '../../theme/ThemeContext';
 import { selectSavedPage } from '../savedPages/savedPagesSlice';
 import { useSavedPageActions } from '../savedPages/useSavedPageActions';
 import { reloadPage } from '../tabs/navigationThunks';
-import { getStatusLabel } from './getStatusLabel';
+import { getStatusLabel } from './errorLabels';
 
 /** What the user should know before reading: an error status, a partial download, or the age of a saved copy. */
-export function PageNotices({ pageLoad: { status, truncation }, savedPageId }) {
+export function PageNotices({ pageLoad: { status, truncation }, savedPageId, isIncognito }) {
   const savedPage = useSelector((state) => selectSavedPage(state, savedPageId));
   return (
     <>
       {status >= 400 && <StatusChip status={status} />}
-      {savedPage && <SavedCopyNotice savedPage={savedPage} />}
+      {savedPage && <SavedCopyNotice savedPage={savedPage} canRefresh={!isIncognito} />}
       {truncation && (
         <TruncationNotice truncation={truncation} canReload={!savedPage && truncation !== 'sizeLimit'} />
       )}
@@ -38,7 +38,7 @@ function StatusChip({ status }) {
   );
 }
 
-function SavedCopyNotice({ savedPage }) {
+function SavedCopyNotice({ savedPage, canRefresh }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { refreshCopy, refreshingId } = useSavedPageActions();
@@ -46,11 +46,13 @@ function SavedCopyNotice({ savedPage }) {
     <Notice
       icon={Download}
       message={t('savedPages.savedAt', { date: formatDateTime(savedPage.savedAt) })}
-      action={{
-        label: t('savedPages.refresh'),
-        isBusy: refreshingId !== null,
-        onPress: () => refreshCopy(savedPage),
-      }}
+      action={
+        canRefresh && {
+          label: t('savedPages.refresh'),
+          isBusy: refreshingId !== null,
+          onPress: () => refreshCopy(savedPage),
+        }
+      }
     />
   );
 }

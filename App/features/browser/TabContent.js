@@ -20,8 +20,11 @@ export const TabContent = memo(function TabContent({ tab, pageView, bottomInset,
   const dispatch = useDispatch();
   const { savedPageId } = tab.entry;
   const notices = useMemo(
-    () => pageView && <PageNotices pageLoad={pageView.pageLoad} savedPageId={savedPageId} />,
-    [pageView, savedPageId],
+    () =>
+      pageView && (
+        <PageNotices pageLoad={pageView.pageLoad} savedPageId={savedPageId} isIncognito={tab.isIncognito} />
+      ),
+    [pageView, savedPageId, tab.isIncognito],
   );
   const uncoveredStyle = [styles.fill, { marginBottom: bottomInset }];
 

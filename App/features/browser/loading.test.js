@@ -113,15 +113,15 @@ describe('errors', () => {
     expect(screen.getByText('High tide at six.')).toBeOnTheScreen();
   });
 
-  test('a failed reload leaves the page one step back', async () => {
+  test('a failed reload keeps the page and reports the error', async () => {
     const routes = { ...HARBOUR_ROUTES };
     await renderApp({ routes });
     await openAddress('harbour.example');
     delete routes['https://harbour.example/'];
+
     await pressButton('Reload');
 
-    await pressButton('Back');
-
+    expect(screen.getByText('Site not found')).toBeOnTheScreen();
     expect(screen.getByText('High tide at six.')).toBeOnTheScreen();
   });
 

@@ -8,7 +8,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { MessageView } from '../../components/MessageView';
 import { ScreenTitle } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { getDisplayHost } from '../../network/displayUrl';
+import { getPageName } from '../../network/displayUrl';
 import { useSearchPreparation } from '../../store/tables/useSearchPreparation';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { buildHistoryItems } from './buildHistoryItems';
@@ -94,7 +94,7 @@ export function HistoryList() {
       />
       {menuEntry && (
         <ActionSheet
-          title={menuEntry.title || getDisplayHost(menuEntry.url)}
+          title={getPageName(menuEntry)}
           subtitle={menuEntry.url}
           actions={getMenuActions(menuEntry)}
           onClose={() => setMenuEntry(null)}

@@ -7,7 +7,7 @@ import { RowWithMenu } from '../../components/RowWithMenu';
 import { SiteRow } from '../../components/SiteRow';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getDisplayHost } from '../../network/displayUrl';
+import { getDisplayHost, getPageName } from '../../network/displayUrl';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { useTabActions } from '../tabs/useTabActions';
 import { useHistoryActions } from './useHistoryActions';
@@ -64,7 +64,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, isFirst, isLast, onO
         <RowWithMenu
           as={SiteRow}
           role="link"
-          name={title || host}
+          name={getPageName({ title, url })}
           title={title}
           url={url}
           subtitle={`${formatTime(visitedAt)} · ${host}`}

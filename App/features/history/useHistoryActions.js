@@ -10,11 +10,11 @@ import { useTabActions } from '../tabs/useTabActions';
 export function useHistoryActions() {
   const { t } = useTranslation();
   const { shareLink } = useServices();
-  const { openNewTab } = useTabActions();
+  const { openPageInNewTab } = useTabActions();
   const deleteEntry = useUndoableDeletion(HISTORY_ENTRIES, t('history.deleted'));
 
   const getMenuActions = ({ id, title, url }) => [
-    { icon: Plus, label: t('history.openInNewTab'), onPress: () => openNewTab({ url }) },
+    { icon: Plus, label: t('history.openInNewTab'), onPress: () => openPageInNewTab(url) },
     { icon: Share, label: t('common.share'), onPress: () => shareLink({ title, url }) },
     { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: () => deleteEntry(id) },
   ];

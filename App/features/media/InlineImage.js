@@ -1,12 +1,17 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { getRequestUrl } from '../../network/webUrl';
 import { RADII } from '../../theme/tokens';
 import { updateMediaItem } from './mediaSlice';
 import { failMediaItem } from './mediaThunks';
 
 // An SVG file can have no size of its own.
 const FALLBACK_SIZE = { width: 600, height: 400 };
+
+// With any fit but 'fill', Android decodes for the view's size and downloads again when that size changes. Below
+// Android 10, however, 'fill' puts no cap on the bitmap, and a huge image would end the app.
+const CONTENT_FIT = Platform.OS === 'android' && Platform.Version < 29 ? 'cover' : 'fill';
 
 /** Downloads an image while invisible, and shows it at its own proportions once its `size` is known. */
 export function InlineImage({ itemKey, title, size }) {
@@ -26,10 +31,9 @@ export function InlineImage({ itemKey, title, size }) {
       <Image
         accessible
         accessibilityLabel={title}
-        source={itemKey.url}
+        source={getRequestUrl(itemKey.url)}
         cachePolicy="memory"
-        // With any other fit, Android decodes for the view's size and downloads again when that size changes.
-        contentFit="fill"
+        contentFit={CONTENT_FIT}
         style={StyleSheet.absoluteFill}
         onLoad={handleLoad}
         onError={() => dispatch(failMediaItem(itemKey, 'download'))}

@@ -12,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MessageView } from '../../components/MessageView';
 import { ScreenFrame } from '../../components/ScreenFrame';
+import { getRequestUrl } from '../../network/webUrl';
 import { getDisplayHost } from '../../network/displayUrl';
 import { PALETTES } from '../../theme/palettes';
 import { ThemeContext } from '../../theme/ThemeContext';
@@ -50,7 +51,7 @@ export function MediaPlayerScreen({ navigation, route }) {
 function Player({ url, kind }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  const [source] = useState({ uri: url, shouldCache: false });
+  const [source] = useState({ uri: getRequestUrl(url), shouldCache: false });
   const [status, setStatus] = useState('loading');
 
   if (status === 'failed') {

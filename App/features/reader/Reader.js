@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReaderContext, TypographyContext } from './ReaderContext';
 import { ReaderList } from './ReaderList';
-import { RefreshNotice } from './RefreshNotice';
+import { MetaRefreshNotice } from './MetaRefreshNotice';
 import { ScriptOnlyView } from './ScriptOnlyView';
 import { createScrollController } from './scrolling/createScrollController';
 import { MatchRevealer } from './scrolling/MatchRevealer';
@@ -29,7 +29,7 @@ export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onS
       pageViewId,
       pageLoad,
       page,
-      sidewaysOffsets: new Map(),
+      horizontalOffsets: new Map(),
       openLink,
       openSheet: setSheet,
       revealLine,
@@ -42,7 +42,7 @@ export function Reader({ pageView, entry, isIncognito, notices, bottomInset, onS
     <>
       <View style={{ paddingHorizontal: typography.margin }}>
         {notices}
-        {page.refreshUrl !== null && <RefreshNotice />}
+        {page.refreshUrl !== null && <MetaRefreshNotice />}
       </View>
       {page.needsScripts && <ScriptOnlyView />}
     </>

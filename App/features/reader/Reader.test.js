@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { chooseMenuItem } from '../../testing/browserActions';
+import { chooseMenuItem, setSliderValue } from '../../testing/browserActions';
 import { pressButton, pressByRole, triggerEvent, typeText } from '../../testing/renderApp';
 import {
   createParagraphs,
@@ -95,7 +95,7 @@ describe('text settings', () => {
     await pressButton('Show toolbar');
     await chooseMenuItem('Text settings');
 
-    await triggerEvent(() => fireEvent(screen.getByLabelText('Size'), 'valueChange', 24));
+    await setSliderValue('Size', 24);
 
     expect(screen.getByText('Paragraph 60', { hidden: true })).toHaveStyle({ fontSize: 24 });
   });

@@ -5,7 +5,7 @@ import { createContext, useContext } from 'react';
  * @property {string} pageViewId
  * @property {import('../../page/pageModel').Page} page
  * @property {import('../../network/loadPage').PageLoad} pageLoad
- * @property {Map<number, object>} sidewaysOffsets The shared scroll offset of each table and listing, by its id.
+ * @property {Map<number, object>} horizontalOffsets The shared scroll offset of each table and listing, by its id.
  * @property {(href: string) => void} openLink
  * @property {(sheet: object) => void} openSheet Takes the `sheet` of `ReaderSheet`.
  * @property {(blockIndex: number, lineTop: number) => void} revealLine

@@ -211,7 +211,7 @@ describe('reading position', () => {
       { routes },
     );
 
-    await pressByRole('link', '1902.¹');
+    await pressByRole('link', '¹');
     expect(within(screen.getByLabelText('Footnote')).getByText('See the log.')).toBeOnTheScreen();
     await pressByRole('link', 'log');
 

@@ -13,15 +13,11 @@ import { RowWithMenu } from '../../components/RowWithMenu';
 import { Screen, ScreenTitle } from '../../components/Screen';
 import { SiteRow } from '../../components/SiteRow';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getDisplayHost } from '../../network/displayUrl';
+import { getDisplayHost, getPageName } from '../../network/displayUrl';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { useTabActions } from '../tabs/useTabActions';
 import { selectSavedPages } from './savedPagesSlice';
 import { useSavedPageActions } from './useSavedPageActions';
-
-function getPageName({ title, url }) {
-  return title || getDisplayHost(url);
-}
 
 export function SavedPagesScreen() {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ export function getFileName(savedPageId) {
 }
 
 /** The file holds the decoded document rather than its blocks, so that the page model can change between releases. */
-export function serializePageLoad({ format, source, status, byteCount, truncation }) {
+export function serializePageLoad({ format, encoding, source, status, byteCount, truncation }) {
   return JSON.stringify({
     version: FILE_FORMAT_VERSION,
-    content: { format, source, status, byteCount, truncation },
+    content: { format, encoding, source, status, byteCount, truncation },
   });
 }
 

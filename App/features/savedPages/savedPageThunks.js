@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { getDisplayHost } from '../../network/displayUrl';
+import { getDisplayHost, getDisplayPath } from '../../network/displayUrl';
 import { loadPage } from '../../network/loadPage';
 import { splitFragment } from '../../network/webUrl';
 import { parseHtmlPage } from '../search/parseHtmlPage';
@@ -31,15 +31,32 @@ function storePageLoad({ id, url }, pageLoad) {
   };
 }
 
-/** Saves a page, replacing any earlier copy of its URL. Resolves to false at `MAX_SAVED_PAGE_COUNT`. */
+function isCompletePage({ status, truncation, page }) {
+  return status === 200 && !page.needsScripts && (truncation === null || truncation === 'sizeLimit');
+}
+
+/** Ignores the scheme and `www.`. Any other redirect is usually a sign-in page or a Wi-Fi portal. */
+function isSameAddress(firstUrl, secondUrl) {
+  return (
+    getDisplayHost(firstUrl) === getDisplayHost(secondUrl) &&
+    getDisplayPath(firstUrl) === getDisplayPath(secondUrl)
+  );
+}
+
+/**
+ * Saves a page. Only a complete page replaces an earlier copy of its URL.
+ *
+ * @returns A thunk that resolves to 'saved', 'limitReached' or 'earlierCopyKept'.
+ */
 export function savePage(pageLoad) {
   return async (dispatch, getState) => {
     const url = splitFragment(pageLoad.finalUrl).documentUrl;
     const savedPages = selectSavedPages(getState());
     const earlierCopy = savedPages.find((savedPage) => savedPage.url === url);
-    if (!earlierCopy && savedPages.length >= MAX_SAVED_PAGE_COUNT) return false;
+    if (!earlierCopy && savedPages.length >= MAX_SAVED_PAGE_COUNT) return 'limitReached';
+    if (earlierCopy && !isCompletePage(pageLoad)) return 'earlierCopyKept';
     await dispatch(storePageLoad({ id: earlierCopy?.id ?? createUuid(), url }, pageLoad));
-    return true;
+    return 'saved';
   };
 }
 
@@ -47,10 +64,8 @@ export function savePage(pageLoad) {
 export function refreshSavedPage({ id, url }) {
   return async (dispatch, getState, { pageFetch }) => {
     const pageLoad = await loadPage(url, { fetch: pageFetch, parseHtml: parseHtmlPage });
-    const { status, truncation, page, finalUrl } = pageLoad;
-    // A redirect to another site is usually a sign-in page or a Wi-Fi portal.
-    const isSameSite = getDisplayHost(finalUrl) === getDisplayHost(url);
-    if (status !== 200 || truncation === 'interrupted' || page.needsScripts || !isSameSite) {
+    const { status, finalUrl } = pageLoad;
+    if (!isCompletePage(pageLoad) || !isSameAddress(finalUrl, url)) {
       throw new Error(`refresh saved page id=${id}: unusable response with status=${status}`);
     }
     if (!selectSavedPage(getState(), id)) return;

@@ -52,7 +52,7 @@ test('a file of format version 1 opens', async () => {
   const [fileName] = fileStore.files.keys();
   fileStore.files.set(
     fileName,
-    '{"version":1,"content":{"format":"html","source":"<p>Stored text","status":200,"byteCount":14,"truncation":null}}',
+    '{"version":1,"content":{"format":"html","encoding":"UTF-8","source":"<p>Stored text","status":200,"byteCount":14,"truncation":null}}',
   );
 
   await openSavedCopy();
@@ -67,6 +67,17 @@ test('saving a page again replaces its copy', async () => {
   await chooseMenuItem('Save for offline');
 
   expect(fileStore.files.size).toBe(1);
+});
+
+test('saving an error page keeps the earlier copy', async () => {
+  const routes = { ...HARBOUR_ROUTES };
+  const { fileStore } = await saveHarbourPage(routes);
+  routes[PAGE_URL] = createHtmlResponse('<p>Gone</p>', { status: 404 });
+  await openAddress(PAGE_URL);
+
+  await chooseMenuItem('Save for offline');
+
+  expect([...fileStore.files.values()]).toEqual([expect.stringContaining('High tide at six.')]);
 });
 
 test('a failed save is reported', async () => {
@@ -94,6 +105,7 @@ test.each([
   ['a connection failure', createFailure('java.net.ConnectException')],
   ['a 404', createHtmlResponse('<p>Gone</p>', { status: 404 })],
   ['a dropped download', createHtmlResponse('<p>High', { ending: 'drop' })],
+  ['a redirect to another page of the site', createRedirect('/ferries')],
   ['a redirect to a Wi-Fi portal', createRedirect('https://portal.example/')],
 ])('Refresh keeps the copy after %s', async (description, handleRequest) => {
   const routes = {

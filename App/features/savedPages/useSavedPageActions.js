@@ -6,6 +6,12 @@ import { useServices } from '../../services/ServicesContext';
 import { MAX_SAVED_PAGE_COUNT } from './savedPagesSlice';
 import { deleteSavedPage, refreshSavedPage, savePage, writeSavedPage } from './savedPageThunks';
 
+const SAVE_MESSAGE_KEYS = {
+  saved: 'savedPages.saved',
+  limitReached: 'savedPages.limitReached',
+  earlierCopyKept: 'savedPages.refreshFailed',
+};
+
 /** Returns the user's actions on saved pages. Each reports its outcome in a toast. */
 export function useSavedPageActions() {
   const { t } = useTranslation();
@@ -16,10 +22,8 @@ export function useSavedPageActions() {
 
   async function saveCopy(pageLoad) {
     try {
-      const isSaved = await dispatch(savePage(pageLoad));
-      showToast(
-        isSaved ? t('savedPages.saved') : t('savedPages.limitReached', { limit: MAX_SAVED_PAGE_COUNT }),
-      );
+      const outcome = await dispatch(savePage(pageLoad));
+      showToast(t(SAVE_MESSAGE_KEYS[outcome], { limit: MAX_SAVED_PAGE_COUNT }));
     } catch {
       reportWriteFailure();
     }

@@ -12,7 +12,7 @@ export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
   return (
     <ScrollScreen>
-      <View style={styles.masthead}>
+      <View style={styles.header}>
         <PilcrowMark size={64} />
         <AppText role="heading" variant="screenTitle">
           Pilcrow
@@ -32,6 +32,6 @@ export function AboutScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  masthead: { alignItems: 'center', gap: 4, paddingBottom: 28 },
+  header: { alignItems: 'center', gap: 4, paddingBottom: 28 },
   summary: { maxWidth: 320, textAlign: 'center' },
 });

@@ -17,6 +17,7 @@ import { SectionNote } from '../../components/SectionLabel';
 import { showToast } from '../../components/showToast';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../services/ServicesContext';
+import { flushStorage, removeCorruptValues } from '../../store/storageThunks';
 import { selectBookmarkCount } from '../bookmarks/bookmarkSelectors';
 import { deleteAllBookmarks } from '../bookmarks/bookmarkThunks';
 import { selectHistoryEntryCount } from '../history/historySelectors';
@@ -72,6 +73,8 @@ export function ClearDataScreen({ navigation }) {
     triggerHaptic();
     try {
       await Promise.all(selectedKinds.map(({ clearData }) => dispatch(clearData())));
+      await dispatch(removeCorruptValues(selectedKinds.map(({ id }) => id)));
+      await dispatch(flushStorage());
       showToast(t('settings.clearData.done'));
       navigation.goBack();
     } catch {

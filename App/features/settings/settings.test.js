@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { chooseMenuItem, HARBOUR_ROUTES, openNewTab } from '../../testing/browserActions';
+import {
+  chooseMenuItem,
+  HARBOUR_ROUTES,
+  openNewTab,
+  openTabGrid,
+  setSliderValue,
+} from '../../testing/browserActions';
 import {
   openAddress,
   pressButton,
@@ -24,17 +30,23 @@ describe('text settings', () => {
     return services;
   }
 
-  function setTextSize(textSize) {
-    const slider = screen.getByLabelText('Size');
-    return triggerEvent(() => fireEvent(slider, 'valueChange', textSize));
-  }
-
   test('the size changes the page while the sheet is open', async () => {
     await openTextSettings();
 
-    await setTextSize(24);
+    await setSliderValue('Size', 24);
 
     expect(getParagraph()).toHaveStyle({ fontSize: 24 });
+  });
+
+  test('a screen reader can step the size', async () => {
+    await openTextSettings();
+    const sliderRow = screen.getByRole('adjustable', { name: 'Size' });
+
+    await triggerEvent(() =>
+      fireEvent(sliderRow, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+    );
+
+    expect(getParagraph()).toHaveStyle({ fontSize: 18 });
   });
 
   test('the family changes the page', async () => {
@@ -64,7 +76,7 @@ describe('text settings', () => {
 
   test('survive a restart', async () => {
     const services = await openTextSettings();
-    await setTextSize(24);
+    await setSliderValue('Size', 24);
 
     await restartApp(services);
 
@@ -119,6 +131,19 @@ describe('Clear data', () => {
     await clearData();
 
     expect(screen.getByText('The web, as clean text')).toBeOnTheScreen();
+  });
+
+  test('history does not return when an open tab is shown again', async () => {
+    await openHarbour();
+    await openNewTab();
+    await pressButton('Settings');
+    await clearData();
+    await openTabGrid();
+    await pressButton('Harbour, harbour.example');
+
+    await chooseMenuItem('History');
+
+    expect(screen.getByText('Pages you read appear here')).toBeOnTheScreen();
   });
 
   test('tabs alone leaves history as it was', async () => {

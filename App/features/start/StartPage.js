@@ -20,7 +20,7 @@ export function StartPage() {
   return (
     <View style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Masthead />
+        <StartHeader />
         <StartLinks />
       </ScrollView>
       <Banner />
@@ -28,12 +28,12 @@ export function StartPage() {
   );
 }
 
-function Masthead() {
+function StartHeader() {
   const { t } = useTranslation();
   const { pageCount, skippedCount } = useSelector(selectReadingTotals);
   const totals = `${t('start.pagesRead', { count: pageCount })} · ${t('pageStats.requestsSkipped', { count: skippedCount })}`;
   return (
-    <View style={styles.masthead}>
+    <View style={styles.header}>
       <View style={styles.mark}>
         <StarField starCount={70} />
         <PilcrowMark size={64} />
@@ -81,7 +81,7 @@ function StartLinks() {
 const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  masthead: { gap: 4, paddingBottom: 8 },
+  header: { gap: 4, paddingBottom: 8 },
   mark: { alignItems: 'center', paddingTop: 44 },
   centered: { textAlign: 'center' },
   sectionHeader: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -1,3 +1,4 @@
+import { ignoreTransientError } from '../../apiClient/ApiError';
 import { callApi } from '../account/apiThunks';
 import { isPackPurchase } from './products';
 import {
@@ -63,7 +64,7 @@ export function sendPendingReceipts() {
  */
 export function refreshSubscription() {
   return async (dispatch, getState, { billing }) => {
-    await dispatch(sendPendingReceipts());
+    await dispatch(sendPendingReceipts()).catch(ignoreTransientError);
     await dispatch(refreshEntitlement());
 
     // The subscription belongs to the account, so it also works on a device whose store is unavailable.

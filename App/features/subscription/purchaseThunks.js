@@ -37,11 +37,14 @@ function purchaseProduct(productId) {
 
 /** Buys a plan, unless the account turns out to have one. */
 export function subscribeToPlan(planId) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { billing }) => {
     // The paywall has had an answer already. This catches a purchase made elsewhere while it was open.
     await dispatch(refreshSubscription()).catch(ignoreTransientError);
     if (selectIsPlusActive(getState()) || selectHasPendingPlan(getState())) return;
-    await dispatch(purchaseProduct(planId));
+    // While the server is unreachable, only the store knows of such a purchase.
+    const storeSubscription = await billing.getCurrentEntitlement().catch(() => null);
+    if (storeSubscription === null) await dispatch(purchaseProduct(planId));
+    else dispatch(addPendingPurchase({ ...storeSubscription, userId: selectSession(getState()).userId }));
   };
 }
 

@@ -78,6 +78,16 @@ describe('paywall', () => {
     expect(screen.getByText('Plus, monthly')).toBeVisible();
   });
 
+  test('sells no second plan when only the store knows of the first', async () => {
+    const { api, billing } = await renderPaywall();
+    billing.addPurchase('monthly');
+    api.setReachable(false);
+
+    await pressSubscribe();
+
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
   test('sells nothing until the server has confirmed the current plan', async () => {
     const { api } = await renderSignedInApp();
     api.setReachable(false);

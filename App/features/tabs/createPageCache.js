@@ -1,5 +1,5 @@
-export const MAX_CACHED_PAGE_COUNT = 40;
-export const MAX_CACHED_BYTES = 16_000_000;
+const MAX_CACHED_PAGE_COUNT = 40;
+const MAX_CACHED_BYTES = 16_000_000;
 
 /**
  * @typedef {object} PageView

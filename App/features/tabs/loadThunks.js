@@ -30,7 +30,7 @@ export function cancelLoad(tabId) {
   };
 }
 
-function showPageLoad(pageLoad, { tabId, savedPageId, replacesEntry }) {
+function showPageLoad(pageLoad, { tabId, savedPageId, replacesEntry, isNewVisit }) {
   return (dispatch, getState) => {
     const { id: pageViewId, excerpt } = dispatch(cachePageLoad(pageLoad));
     const visit = { url: pageLoad.finalUrl, title: getShortTitle(pageLoad.page) };
@@ -38,7 +38,7 @@ function showPageLoad(pageLoad, { tabId, savedPageId, replacesEntry }) {
       showEntry({ tabId, entry: createEntry({ ...visit, pageViewId, savedPageId }), excerpt, replacesEntry }),
     );
     dispatch(clearLoad(tabId));
-    if (selectTab(getState(), tabId).isIncognito) return;
+    if (!isNewVisit || selectTab(getState(), tabId).isIncognito) return;
     dispatch(recordVisit(visit));
     dispatch(countPageRead({ skippedCount: getSkippedTotal(pageLoad.page) }));
   };
@@ -62,10 +62,9 @@ function showLoadError(error, { tabId, url, replacesEntry }) {
       return;
     }
     dispatch(failLoad({ tabId, error: { url, ...describeError(error, selectIsOnline(getState())) } }));
-    // A failed reload leaves the page one step back, where it can still be read.
-    dispatch(
-      showEntry({ tabId, entry: createEntry({ url }), replacesEntry: replacesEntry && !hasContentOnScreen }),
-    );
+    // After a failed reload the page stays readable, and the screen reports the error in a toast.
+    if (replacesEntry && hasContentOnScreen) return;
+    dispatch(showEntry({ tabId, entry: createEntry({ url }), replacesEntry }));
   };
 }
 
@@ -73,7 +72,7 @@ function showLoadError(error, { tabId, url, replacesEntry }) {
  * Loads `url`, or the copy `savedPageId` while that exists, and shows it in the tab. The tab keeps its current page
  * until then, and a newer load cancels this one.
  */
-export function loadIntoTab({ tabId, url, savedPageId, replacesEntry = false }) {
+export function loadIntoTab({ tabId, url, savedPageId, replacesEntry = false, isNewVisit = true }) {
   return async (dispatch, getState, { loadControllers, pageFetch, fileStore }) => {
     dispatch(stopLoad(tabId));
     const controller = new AbortController();
@@ -87,7 +86,7 @@ export function loadIntoTab({ tabId, url, savedPageId, replacesEntry = false }) 
     }
 
     const savedPage = selectSavedPage(getState(), savedPageId);
-    const target = { tabId, url, savedPageId: savedPage?.id, replacesEntry };
+    const target = { tabId, url, savedPageId: savedPage?.id, replacesEntry, isNewVisit };
     let showResult;
     try {
       const pageLoad = savedPage

@@ -30,11 +30,11 @@ export function openUrl(url, { savedPageId } = {}) {
   };
 }
 
-export function reloadPage() {
+export function reloadPage({ isNewVisit = true } = {}) {
   return (dispatch, getState) => {
     const { id: tabId, entry } = selectActiveTab(getState());
     return dispatch(
-      loadIntoTab({ tabId, url: entry.url, savedPageId: entry.savedPageId, replacesEntry: true }),
+      loadIntoTab({ tabId, url: entry.url, savedPageId: entry.savedPageId, replacesEntry: true, isNewVisit }),
     );
   };
 }
@@ -46,8 +46,9 @@ export function ensurePageLoaded() {
     pageCache.markUsed(entry.pageViewId);
     const isIdle =
       selectPendingUrl(getState(), tabId) === null && selectLoadError(getState(), tabId) === null;
-    if (isIdle && entry.url !== null && pageCache.getPageView(entry.pageViewId) === null)
-      dispatch(reloadPage());
+    if (!isIdle || entry.url === null || pageCache.getPageView(entry.pageViewId) !== null) return;
+    // Restoring a page that was shown before is not a visit. Otherwise open tabs would refill cleared history.
+    dispatch(reloadPage({ isNewVisit: entry.pageViewId === null }));
   };
 }
 

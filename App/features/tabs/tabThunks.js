@@ -28,8 +28,9 @@ export function addTab({ url, isIncognito = false, isInBackground = false } = {}
 }
 
 function removeTabsWithLoads(tabIds) {
-  return (dispatch) => {
-    dispatch(removeTabs(tabIds));
+  return (dispatch, getState) => {
+    const fallbackTab = createTab({ url: selectSettings(getState()).newTabUrl });
+    dispatch(removeTabs({ tabIds, fallbackTab }));
     for (const tabId of tabIds) dispatch(cancelLoad(tabId));
   };
 }
@@ -75,7 +76,7 @@ export function reopenTab({ tab, index, wasActive, fallbackTab }) {
   };
 }
 
-/** Clears what reveals browsing outside history. The page on screen stays, or its reload would record a visit. */
+/** Clears what reveals browsing outside history. Only the page on screen stays cached. */
 export function clearNavigationData() {
   return (dispatch, getState, { pageCache }) => {
     const visibleId = selectActiveTab(getState()).entry.pageViewId;

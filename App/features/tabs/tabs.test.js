@@ -189,6 +189,30 @@ describe('an incognito tab', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
+  test('hands over to another incognito tab when it closes', async () => {
+    await browseIncognito();
+    await openNewTab();
+    await openIncognitoTab();
+    await openAddress('harbour.example/ferries');
+    await openTabGrid();
+
+    await pressButton('Close Ferries');
+    await pressButton('Done');
+
+    expect(screen.getByText('High tide at six.')).toBeOnTheScreen();
+  });
+
+  test('opens a history entry’s new tab as incognito', async () => {
+    await openHarbour();
+    await openIncognitoTab();
+    await pressButton('History');
+    await pressButton('More actions for Harbour');
+
+    await pressButton('Open in new tab');
+
+    expect(screen.getByText('Incognito')).toBeOnTheScreen();
+  });
+
   test('does not offer Save for offline', async () => {
     await browseIncognito();
 

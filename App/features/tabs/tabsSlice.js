@@ -1,7 +1,7 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 export const MAX_TAB_COUNT = 500;
-export const MAX_BACK_STACK_LENGTH = 50;
+const MAX_BACK_STACK_LENGTH = 50;
 
 /**
  * @typedef {object} TabEntry One step of a tab's back and forward list.
@@ -44,6 +44,14 @@ function findTab(state, tabId) {
   return state.tabs.find((tab) => tab.id === tabId);
 }
 
+/** Returns the remaining tab after, or else before, the active tab in its section of the grid. */
+function findNeighborTab(state, removedIds) {
+  const activeIndex = state.tabs.findIndex((tab) => tab.id === state.activeTabId);
+  const { isIncognito } = state.tabs[activeIndex];
+  const isCandidate = (tab) => tab.isIncognito === isIncognito && !removedIds.has(tab.id);
+  return state.tabs.slice(activeIndex).find(isCandidate) ?? state.tabs.filter(isCandidate).pop();
+}
+
 /** Holds at least one tab, and `activeTabId` always names one of them. */
 export const tabsSlice = createSlice({
   name: 'tabs',
@@ -55,17 +63,14 @@ export const tabsSlice = createSlice({
     activateTab(state, { payload: tabId }) {
       if (findTab(state, tabId)) state.activeTabId = tabId;
     },
-    removeTabs: {
-      prepare: (tabIds) => ({ payload: { tabIds, fallbackTab: createTab() } }),
-      reducer(state, { payload: { tabIds, fallbackTab } }) {
-        const removedIds = new Set(tabIds);
-        const activeIndex = state.tabs.findIndex((tab) => tab.id === state.activeTabId);
-        const remainingTabs = state.tabs.filter((tab) => !removedIds.has(tab.id));
-        state.tabs = remainingTabs.length > 0 ? remainingTabs : [fallbackTab];
-        if (removedIds.has(state.activeTabId)) {
-          state.activeTabId = state.tabs[Math.min(activeIndex, state.tabs.length - 1)].id;
-        }
-      },
+    removeTabs(state, { payload: { tabIds, fallbackTab } }) {
+      const removedIds = new Set(tabIds);
+      const neighborTab = findNeighborTab(state, removedIds);
+      const remainingTabs = state.tabs.filter((tab) => !removedIds.has(tab.id));
+      state.tabs = remainingTabs.length > 0 ? remainingTabs : [fallbackTab];
+      if (removedIds.has(state.activeTabId)) {
+        state.activeTabId = (neighborTab ?? state.tabs[state.tabs.length - 1]).id;
+      }
     },
     showEntry(state, { payload: { tabId, entry, excerpt = '', replacesEntry = false } }) {
       const tab = findTab(state, tabId);
@@ -88,6 +93,7 @@ export const tabsSlice = createSlice({
       for (const tab of state.tabs) {
         tab.backStack = [];
         tab.forwardStack = [];
+        tab.excerpt = '';
       }
     },
   },

@@ -1,16 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { showToast } from '../../components/showToast';
 import { openUrl } from './navigationThunks';
-import { activateTab, MAX_TAB_COUNT } from './tabsSlice';
+import { activateTab, MAX_TAB_COUNT, selectActiveTab } from './tabsSlice';
 import { addTab } from './tabThunks';
 
 /** Returns functions that open pages and tabs from any screen, and bring the browser to the front. */
 export function useTabActions() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
 
   return useMemo(() => {
@@ -36,6 +37,11 @@ export function useTabActions() {
       else showBrowser();
     }
 
-    return { showTab, openPage, openNewTab };
-  }, [dispatch, navigation, t]);
+    /** Opens `url` in a new tab, which is incognito if the active tab is. */
+    function openPageInNewTab(url) {
+      openNewTab({ url, isIncognito: selectActiveTab(store.getState()).isIncognito });
+    }
+
+    return { showTab, openPage, openNewTab, openPageInNewTab };
+  }, [dispatch, navigation, store, t]);
 }

@@ -8,6 +8,9 @@ import { CODE_LENGTH, extractCode } from './signInInput';
 
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
+// Android reads 'transparent', which is 0, as no color, and would draw the text in black.
+const INVISIBLE_COLOR = '#FFFFFF00';
+
 /** A cell for each digit, under one transparent input that keeps the system's paste and code autofill. */
 export function CodeInput({ label, code, isInvalid, onChange }) {
   const styles = useStyles();
@@ -35,8 +38,8 @@ export function CodeInput({ label, code, isInvalid, onChange }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        cursorColor="transparent"
-        selectionColor="transparent"
+        cursorColor={INVISIBLE_COLOR}
+        selectionColor={INVISIBLE_COLOR}
         style={[StyleSheet.absoluteFill, styles.input]}
         onChangeText={(text) => onChange(extractCode(text))}
         onFocus={() => setIsFocused(true)}
@@ -62,5 +65,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   activeCell: { padding: 0, borderWidth: 2, borderColor: colors.text },
   invalidCell: { borderColor: colors.danger },
   digit: { fontSize: 26, lineHeight: 32, fontWeight: '600' },
-  input: { color: 'transparent' },
+  input: { color: INVISIBLE_COLOR },
 }));

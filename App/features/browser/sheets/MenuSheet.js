@@ -17,11 +17,12 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/showToast';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { getDisplayHost } from '../../../network/displayUrl';
+import { getDisplayHost, getPageName } from '../../../network/displayUrl';
 import { getPageText } from '../../../page/getPageText';
 import { useServices } from '../../../services/ServicesContext';
 import { openFind } from '../../find/findSlice';
 import { selectIsWholePageShown, setWholePageShown } from '../../reader/readerSlice';
+import { selectSavedPage } from '../../savedPages/savedPagesSlice';
 import { useSavedPageActions } from '../../savedPages/useSavedPageActions';
 import { getReadingMinutes, getSkippedTotal } from '../../tabs/pageSummary';
 import { MenuShortcuts } from './MenuShortcuts';
@@ -29,15 +30,12 @@ import { MenuShortcuts } from './MenuShortcuts';
 export function MenuSheet({ tab, pageView, onOpenSheet, onClose }) {
   const { t } = useTranslation();
   const page = pageView?.pageLoad.page;
+  const isSavedCopy = useSelector((state) => selectSavedPage(state, tab.entry.savedPageId) !== undefined);
   return (
     <Sheet title={t('menu.title')} header={<MenuHeader entry={tab.entry} page={page} />} onClose={onClose}>
       {page && <PageTools page={page} onOpenSheet={onOpenSheet} onClose={onClose} />}
       {page && (
-        <PageActions
-          pageView={pageView}
-          canSave={!tab.isIncognito && !tab.entry.savedPageId}
-          onClose={onClose}
-        />
+        <PageActions pageView={pageView} canSave={!tab.isIncognito && !isSavedCopy} onClose={onClose} />
       )}
       <MenuShortcuts onClose={onClose} />
     </Sheet>
@@ -53,7 +51,7 @@ function MenuHeader({ entry, page }) {
       <Initial name={host} />
       <View style={styles.headerTexts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {entry.title || host}
+          {getPageName(entry)}
         </AppText>
         {page && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>

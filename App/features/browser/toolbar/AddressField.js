@@ -14,7 +14,7 @@ import { createStylesHook } from '../../../theme/ThemeContext';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
 import { stopLoad } from '../../tabs/loadThunks';
 import { reloadPage } from '../../tabs/navigationThunks';
-import { selectLoadError, selectPendingUrl } from '../../tabs/tabLoadsSlice';
+import { selectPendingUrl } from '../../tabs/tabLoadsSlice';
 import { LoadProgressLine } from './LoadProgressLine';
 import { SecurityIndicator } from './SecurityIndicator';
 
@@ -27,11 +27,10 @@ export function AddressField({ tab, style }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const pendingUrl = useSelector((state) => selectPendingUrl(state, tab.id));
-  const hasError = useSelector((state) => selectLoadError(state, tab.id) !== null);
   const isLoading = pendingUrl !== null;
   // A page on screen keeps its own address during a load. Otherwise it could pose as the site that it links to.
   const url = tab.entry.url ?? pendingUrl;
-  const isConnectionVerified = !hasError && tab.entry.pageViewId !== null;
+  const isConnectionVerified = tab.entry.pageViewId !== null;
 
   function getLabel() {
     if (url === null) return t('address.placeholder');

@@ -11,8 +11,8 @@ import { useReader, useTypography } from '../ReaderContext';
 import { RichText } from '../text/RichText';
 import { MONO_CHARACTER_WIDTH_EM } from '../typography';
 import { useCopyText } from '../useCopyText';
-import { SidewaysScroller } from './SidewaysScroller';
-import { useSidewaysOffset } from './useSidewaysOffset';
+import { HorizontalScroller } from './HorizontalScroller';
+import { useHorizontalOffset } from './useHorizontalOffset';
 
 const PADDING = 12;
 /** Longer lines wrap, because a view of many thousand points exceeds the GPU's texture size. */
@@ -35,7 +35,7 @@ export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, wi
   const isLast = chunkIndex === listing.chunkCount - 1;
   const typography = useTypography();
   const contentWidth = getListingWidth(listing, format, typography);
-  const { sharedOffset, revealX } = useSidewaysOffset({
+  const { sharedOffset, revealX } = useHorizontalOffset({
     groupId: listing.id,
     viewportWidth: width,
     contentWidth,
@@ -62,13 +62,13 @@ export const CodeBlock = memo(function CodeBlock({ block, blockIndex, format, wi
   return (
     <View style={[styles.chunk, isFirst && styles.firstChunk, isLast && styles.lastChunk]}>
       {contentWidth > width ? (
-        <SidewaysScroller
+        <HorizontalScroller
           key={listing.id}
           sharedOffset={sharedOffset}
           showsHorizontalScrollIndicator={isLast}
         >
           {lines}
-        </SidewaysScroller>
+        </HorizontalScroller>
       ) : (
         lines
       )}

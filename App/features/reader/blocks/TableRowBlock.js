@@ -8,8 +8,8 @@ import { RichText } from '../text/RichText';
 import { getRowDirectionStyle } from './blockLayout';
 import { CELL_GAP, getColumnEdges } from './getColumnEdges';
 import { measureColumns } from './measureColumns';
-import { SidewaysScroller } from './SidewaysScroller';
-import { useSidewaysOffset } from './useSidewaysOffset';
+import { HorizontalScroller } from './HorizontalScroller';
+import { useHorizontalOffset } from './useHorizontalOffset';
 
 /** Returns where each cell starts in the row's text, which has one separator between cells. */
 function getTextOffsets(cells) {
@@ -25,7 +25,7 @@ export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, fo
   const columnSizes = measureColumns(useReader().page.blocks, blockIndex);
   const edges = getColumnEdges(columnSizes, { em: format.fontSize * fontScale, availableWidth: width });
   const contentWidth = edges[edges.length - 1] - CELL_GAP;
-  const { sharedOffset, revealX } = useSidewaysOffset({
+  const { sharedOffset, revealX } = useHorizontalOffset({
     groupId: table.id,
     viewportWidth: width,
     contentWidth,
@@ -75,7 +75,7 @@ export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, fo
           <Icon icon={MoveHorizontal} size={16} color="textSecondary" />
         </View>
       )}
-      <SidewaysScroller
+      <HorizontalScroller
         key={table.id}
         sharedOffset={sharedOffset}
         showsHorizontalScrollIndicator={block.rowIndex === table.rowCount - 1}
@@ -83,7 +83,7 @@ export const TableRowBlock = memo(function TableRowBlock({ block, blockIndex, fo
         contentContainerStyle={{ paddingHorizontal: overhang }}
       >
         {row}
-      </SidewaysScroller>
+      </HorizontalScroller>
     </>
   );
 });

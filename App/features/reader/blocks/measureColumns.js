@@ -15,7 +15,7 @@ const MIN_WRAPPED_LENGTH = 12;
 const CHARACTER_WIDTH_EM = 0.54;
 const WIDE_CHARACTER_EXTRA_EM = 0.22;
 const BOLD_SCALE = 1.06;
-const SLACK_EM = 0.3;
+const COLUMN_PADDING_EM = 0.3;
 
 // A line can break at a space, after a hyphen, and between any two Chinese or Japanese characters.
 const WORD_SEPARATOR = /[\s\-\u2e80-\u9fff]+/;
@@ -46,8 +46,10 @@ function measureRows(rows, columnWidths) {
     );
   }
   return lineLengths.map((length, index) => ({
-    min: Math.max(wordWidths[index], Math.min(length, MIN_WRAPPED_LENGTH) * CHARACTER_WIDTH_EM) + SLACK_EM,
-    max: Math.max(wordWidths[index], length * CHARACTER_WIDTH_EM) + SLACK_EM,
+    min:
+      Math.max(wordWidths[index], Math.min(length, MIN_WRAPPED_LENGTH) * CHARACTER_WIDTH_EM) +
+      COLUMN_PADDING_EM,
+    max: Math.max(wordWidths[index], length * CHARACTER_WIDTH_EM) + COLUMN_PADDING_EM,
   }));
 }
 

@@ -38,7 +38,7 @@ export const FormBlock = memo(function FormBlock({ block: { form }, blockIndex }
 
   function submitForm() {
     Keyboard.dismiss();
-    openLink(getSubmissionUrl({ ...form, fields }, pageLoad.finalUrl));
+    openLink(getSubmissionUrl({ ...form, fields }, pageLoad));
   }
 
   if (isSearchBox(visibleFields)) {

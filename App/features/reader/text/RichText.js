@@ -31,13 +31,8 @@ function renderSegment(segment, appearance) {
 }
 
 function renderSpan(span, appearance) {
-  const children = span.segments.map((segment) => renderSegment(segment, appearance));
-  if (span.href === null) return children;
-  return (
-    <InlineLink key={span.segments[0].start} span={span}>
-      {children}
-    </InlineLink>
-  );
+  if (span.href === null) return span.segments.map((segment) => renderSegment(segment, appearance));
+  return <InlineLink key={span.segments[0].start} span={span} appearance={appearance} />;
 }
 
 /**

@@ -15,15 +15,20 @@ import { RunStyle } from '../../../page/pageModel';
 
 const LAST_WORD = /\S{0,12}$/;
 
+/** The style of the word that extends a footnote mark's touch target. */
+export const FOOTNOTE_PREFIX_STYLE = RunStyle.FOOTNOTE | RunStyle.PLAIN_LINK;
+
 /** A footnote mark is too small for a thumb, so the plain word before it opens the note too. */
 function widenFootnotes(text, runs) {
   return runs.flatMap((run, index) => {
     if (!(run.style & RunStyle.FOOTNOTE)) return run;
     const [word] = LAST_WORD.exec(text.slice(runs[index - 1]?.end ?? 0, run.start));
-    const style = RunStyle.FOOTNOTE | RunStyle.PLAIN_LINK;
     return word === ''
       ? run
-      : [{ start: run.start - word.length, end: run.start, style, href: run.href }, run];
+      : [
+          { start: run.start - word.length, end: run.start, style: FOOTNOTE_PREFIX_STYLE, href: run.href },
+          run,
+        ];
   });
 }
 

@@ -33,8 +33,10 @@ const findByClass = (root, className) => findDescendant(root, (element) => hasCl
 const findById = (root, id) => findDescendant(root, (element) => element.attributes.id === id);
 
 /** Returns the outermost descendants that satisfy `predicate`. */
-function findAll(root, predicate) {
-  return getChildElements(root).flatMap((child) => (predicate(child) ? [child] : findAll(child, predicate)));
+function findOutermostDescendants(root, predicate) {
+  return getChildElements(root).flatMap((child) =>
+    predicate(child) ? [child] : findOutermostDescendants(child, predicate),
+  );
 }
 
 function createBlock(type, fields) {
@@ -106,7 +108,7 @@ function readMoreResults(root) {
     (element) => element.name === 'form' && findDescendant(element, isNextButton),
   );
   if (!form) return [];
-  const inputs = findAll(
+  const inputs = findOutermostDescendants(
     form,
     (element) => getKeyword(element, 'type') === 'hidden' && element.attributes.name,
   );
@@ -139,7 +141,7 @@ export function buildResultBlocks(root, pageUrl) {
   ];
   if (findById(root, 'challenge-form')) return createFailureBlocks('botCheck');
 
-  const resultElements = findAll(root, (element) => hasClass(element, 'result'));
+  const resultElements = findOutermostDescendants(root, (element) => hasClass(element, 'result'));
   const results = resultElements.flatMap((element) => readResult(element, pageUrl));
   if (results.length > 0) {
     return [createSearchForm(query), ...readHints(root, pageUrl), ...results, ...readMoreResults(root)];

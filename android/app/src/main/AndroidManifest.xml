@@ -23,7 +23,7 @@
     android:usesCleartextTraffic="true">
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|fontScale|density|assetsPaths"
       android:exported="true"
       android:launchMode="singleTask"
       android:theme="@style/Theme.App.SplashScreen"

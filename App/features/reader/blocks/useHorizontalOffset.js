@@ -12,10 +12,10 @@ function ensureOffset(offsets, groupId, initialOffset) {
  * Returns the scroll offset that all rows of one table or listing share, as a Reanimated shared value that outlives
  * the rows, and `revealX`, which scrolls them to an x coordinate of their content.
  */
-export function useSidewaysOffset({ groupId, viewportWidth, contentWidth, direction }) {
+export function useHorizontalOffset({ groupId, viewportWidth, contentWidth, direction }) {
   const maxOffset = Math.max(0, contentWidth - viewportWidth);
   const sharedOffset = ensureOffset(
-    useReader().sidewaysOffsets,
+    useReader().horizontalOffsets,
     groupId,
     direction === 'rtl' ? maxOffset : 0,
   );

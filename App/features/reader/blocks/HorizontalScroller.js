@@ -10,7 +10,7 @@ import Animated, {
  * One row of a wide table or listing. The list virtualizes rows, so each has its own scroll view, and they follow
  * `sharedOffset` on the UI thread to move in the same frame. Give it the id of its table or listing as `key`.
  */
-export function SidewaysScroller({ sharedOffset, ...scrollViewProps }) {
+export function HorizontalScroller({ sharedOffset, ...scrollViewProps }) {
   const scrollRef = useAnimatedRef();
   const ownOffset = useSharedValue(0);
 

@@ -6,7 +6,7 @@ import { normalizeWebUrl } from '../../network/webUrl';
 import { useReader } from './ReaderContext';
 
 /** Offers the target of the page's meta refresh as a link. */
-export function RefreshNotice() {
+export function MetaRefreshNotice() {
   const { t } = useTranslation();
   const { page, openLink } = useReader();
   const url = normalizeWebUrl(page.refreshUrl, page.baseUrl);

@@ -5,3 +5,7 @@ export function getStatusLabel(status, t) {
   const key = STATUS_KEYS[status] ?? (status >= 500 ? 'serverError' : 'refused');
   return `${status} · ${t(`browser.status.${key}`)}`;
 }
+
+export function getErrorTitle({ kind, status }, t) {
+  return kind === 'httpStatus' ? getStatusLabel(status, t) : t(`loadError.${kind}.title`);
+}
