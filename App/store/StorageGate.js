@@ -7,10 +7,9 @@ import { Button } from '../components/Button';
 import { ErrorText } from '../components/ErrorText';
 import { MessageView } from '../components/MessageView';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { showToast } from '../components/showToast';
-import { selectIsForeground } from '../features/device/deviceSlice';
-import { selectCorruptKeys, selectHasWriteFailed, selectLaunchStatus } from './storageSlice';
-import { closeStorage, flushStorage, loadHistory, openStorage } from './storageThunks';
+import { StorageMonitor } from './StorageMonitor';
+import { selectLaunchStatus } from './storageSlice';
+import { closeStorage, openStorage } from './storageThunks';
 
 /** Renders `children` once the stored state has been read, and keeps storage open while it is mounted. */
 export function StorageGate({ children }) {
@@ -59,39 +58,6 @@ function ReadFailureView() {
       </MessageView>
     </ScreenFrame>
   );
-}
-
-/** Loads history after the first screen, flushes when the app leaves the foreground, and reports storage problems. */
-function StorageMonitor() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const isForeground = useSelector(selectIsForeground);
-  const hasWriteFailed = useSelector(selectHasWriteFailed);
-  const hasCorruptValues = useSelector(selectCorruptKeys).length > 0;
-
-  useEffect(() => {
-    dispatch(loadHistory());
-  }, [dispatch]);
-
-  useEffect(() => {
-    // A failure sets `hasWriteFailed`, which is reported on return to the foreground.
-    if (!isForeground) dispatch(flushStorage()).catch(() => {});
-  }, [dispatch, isForeground]);
-
-  useEffect(() => {
-    if (hasWriteFailed && isForeground) showToast(t('storage.writeFailed'), createDismissAction(t));
-  }, [hasWriteFailed, isForeground, t]);
-
-  useEffect(() => {
-    if (hasCorruptValues) showToast(t('storage.corruptData'), createDismissAction(t));
-  }, [hasCorruptValues, t]);
-
-  return null;
-}
-
-// A toast with an action stays long enough for these messages to be read.
-function createDismissAction(t) {
-  return { label: t('common.close'), onPress: () => {} };
 }
 
 const styles = StyleSheet.create({ error: { textAlign: 'center' } });
