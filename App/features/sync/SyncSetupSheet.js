@@ -22,7 +22,7 @@ import { TABLES } from '../../store/tables/tableSchemas';
 import { selectPendingRows } from '../../store/tables/tablesSlice';
 import { CollectionSwitch } from './CollectionSwitch';
 import { confirmSync } from './setupThunks';
-import { COLLECTION_NAMES, selectOwnerId, setSetupPostponed } from './syncSlice';
+import { COLLECTION_NAMES, selectIsOwnerDeleted, selectOwnerId, setSetupPostponed } from './syncSlice';
 
 const CHOICE_ICONS = { merge: Merge, remove: Trash };
 
@@ -78,6 +78,12 @@ export function SyncSetupSheet({ session }) {
 function OtherAccountChoice({ choice, onChange }) {
   const { t } = useTranslation();
   const unsentCount = useSelector(selectUnsentCount);
+  const isOwnerDeleted = useSelector(selectIsOwnerDeleted);
+  const subtitles = {
+    merge: t('sync.otherAccount.merge.text'),
+    // A deleted account keeps no copy.
+    remove: isOwnerDeleted ? t('settings.clearData.confirmMessage') : t('sync.otherAccount.remove.text'),
+  };
   return (
     <>
       <Card role="radiogroup">
@@ -86,7 +92,7 @@ function OtherAccountChoice({ choice, onChange }) {
             key={choiceId}
             icon={icon}
             title={t(`sync.otherAccount.${choiceId}.title`)}
-            subtitle={t(`sync.otherAccount.${choiceId}.text`)}
+            subtitle={subtitles[choiceId]}
             isSelected={choice === choiceId}
             trailing={<RadioMark isSelected={choice === choiceId} />}
             onPress={() => onChange(choiceId)}

@@ -6,6 +6,7 @@ export const COLLECTION_NAMES = ['bookmarks', 'history'];
 const initialState = {
   /** The id of the account that this device's rows last synced with. It outlives the session. */
   ownerId: null,
+  isOwnerDeleted: false,
   /** Whether the user agreed to sync with that account. Signing out withdraws it, and an expired session does not. */
   hasConsent: false,
   isSetupPostponed: false,
@@ -36,6 +37,7 @@ export const syncSlice = createSlice({
   reducers: {
     grantConsent(state, { payload: userId }) {
       state.ownerId = userId;
+      state.isOwnerDeleted = false;
       state.hasConsent = true;
     },
     setSetupPostponed(state, { payload: isSetupPostponed }) {
@@ -65,10 +67,12 @@ export const syncSlice = createSlice({
         if (session.userId !== state.ownerId) withdrawConsent(state);
       })
       .addCase(endSession, (state, { payload: endReason }) => {
+        if (endReason === 'deleted' && state.hasConsent) state.isOwnerDeleted = true;
         if (endReason !== 'expired') withdrawConsent(state);
       }),
   selectors: {
     selectOwnerId: (state) => state.ownerId,
+    selectIsOwnerDeleted: (state) => state.isOwnerDeleted,
     selectHasConsent: (state) => state.hasConsent,
     selectIsSetupPostponed: (state) => state.isSetupPostponed,
     selectEnabledCollections: (state) => state.isEnabled,
@@ -90,6 +94,7 @@ export const {
 
 export const {
   selectOwnerId,
+  selectIsOwnerDeleted,
   selectHasConsent,
   selectIsSetupPostponed,
   selectEnabledCollections,

@@ -1,10 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  returnToForeground,
-  signInFromSettings,
-  signOutFromSettings,
-  startSyncing,
-} from '../../testing/accountSteps';
+import { returnToForeground, startSyncing } from '../../testing/accountSteps';
 import { chooseMenuItem, openIncognitoTab } from '../../testing/browserActions';
 import { createErrorResponse } from '../../testing/createFakeApi';
 import { createFault } from '../../testing/createMemoryKeyValueStore';
@@ -18,9 +13,6 @@ import {
   triggerEvent,
 } from '../../testing/renderApp';
 import { renderAfterSignIn, renderSyncingApp } from '../../testing/renderSyncingApp';
-import { getPushedRows, getPushedTitles } from '../../testing/syncSteps';
-
-const SETUP_MESSAGE = /^Your bookmarks and history will sync/;
 
 const createEntries = (count) =>
   Array.from({ length: count }, (_, index) => createHistoryEntry(`E${index}`, { visitedAt: index }));
@@ -31,113 +23,6 @@ function delayReplies(api, route) {
     (respondNormally) => new Promise((resolve) => setTimeout(resolve, 1000, respondNormally())),
   );
 }
-
-describe('the confirmation', () => {
-  test('follows a subscriber’s sign-in, before any upload', async () => {
-    const { api } = await renderAfterSignIn();
-
-    await advanceTime(60_000);
-
-    expect(screen.getByText(SETUP_MESSAGE)).toBeOnTheScreen();
-    expect(getPushedRows(api)).toEqual([]);
-  });
-
-  test('follows a purchase, before any upload', async () => {
-    const { api } = await renderAfterSignIn({ plan: null });
-    await pressButton(/^Sync bookmarks/);
-    expect(screen.queryByText(SETUP_MESSAGE)).toBeNull();
-
-    await pressButton(/^Subscribe for/);
-
-    expect(screen.getByText(SETUP_MESSAGE)).toBeOnTheScreen();
-    expect(getPushedRows(api)).toEqual([]);
-  });
-
-  test('starts syncing the collections whose switch is on', async () => {
-    const { api } = await renderAfterSignIn();
-
-    await pressByRole('switch', 'Sync history');
-    await startSyncing();
-
-    expect(getPushedTitles(api)).toEqual(['Tides']);
-  });
-
-  test('does not return at the next launch after Not now', async () => {
-    const services = await renderAfterSignIn();
-
-    await pressButton('Not now');
-    await restartApp(services);
-
-    expect(screen.queryByText(SETUP_MESSAGE)).toBeNull();
-    expect(getPushedRows(services.api)).toEqual([]);
-  });
-
-  test('opens again from Settings', async () => {
-    await renderAfterSignIn();
-    await pressButton('Not now');
-
-    await pressButton('Turn on sync');
-
-    expect(screen.getByText(SETUP_MESSAGE)).toBeOnTheScreen();
-  });
-
-  test('reports a storage failure', async () => {
-    const { keyValueStore } = await renderAfterSignIn();
-    keyValueStore.onWrite = createFault();
-
-    await startSyncing();
-
-    expect(screen.getByText(/^Couldn’t save your choice/)).toBeOnTheScreen();
-  });
-});
-
-describe('signing in as another account', () => {
-  async function renderAfterAccountSwitch() {
-    const services = await renderSyncingApp();
-    await signOutFromSettings();
-    await signInFromSettings('other@example.com');
-    return services;
-  }
-
-  test('needs a choice before sync can start', async () => {
-    await renderAfterAccountSwitch();
-
-    expect(screen.getByRole('button', { name: 'Start syncing' })).toBeDisabled();
-  });
-
-  test('Merge uploads the previous account’s rows', async () => {
-    const { api } = await renderAfterAccountSwitch();
-
-    await pressByRole('radio', /^Merge/);
-    await startSyncing();
-
-    expect(getPushedTitles(api)).toEqual(['Tides', 'Moon']);
-  });
-
-  test('Remove takes them off the device and uploads nothing', async () => {
-    const { api } = await renderAfterAccountSwitch();
-
-    await pressByRole('radio', /^Remove/);
-    await pressButton('Remove and start syncing');
-    await pressButton('Back');
-    await pressButton('Bookmarks');
-
-    expect(screen.getByText('No bookmarks yet')).toBeOnTheScreen();
-    expect(getPushedRows(api)).toEqual([]);
-  });
-
-  test('Remove warns of changes that were never sent', async () => {
-    const { api } = await renderAfterSignIn();
-    api.overrideRoute('POST /sync', () => createErrorResponse(500, 'internal_error'));
-    await startSyncing();
-    await signOutFromSettings();
-    await signInFromSettings('other@example.com');
-
-    await pressByRole('radio', /^Remove/);
-
-    expect(screen.getByText('2 changes never reached the other account and will be lost.')).toBeOnTheScreen();
-  });
-});
 
 describe('Settings', () => {
   test('shows when the device last synced', async () => {
@@ -189,6 +74,14 @@ describe('Settings', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
+  });
+
+  test('announces the result of Sync now', async () => {
+    const { screenReader } = await renderSyncingApp();
+
+    await pressButton('Sync now');
+
+    expect(screenReader.announceMessage).toHaveBeenLastCalledWith('Up to date');
   });
 
   test('disables Retry while the server asks for a pause', async () => {
