@@ -3,15 +3,19 @@ import { createStylesHook } from '../theme/ThemeContext';
 import { SCREEN_MARGIN } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** The pattern for empty and error states. It fills its parent; `children` are the buttons for the next step. */
 export function MessageView({ icon, title, message, children }) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} size={30} color="textSecondary" />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.iconCircle}>
+          <Icon icon={icon} size={30} color="textSecondary" />
+        </View>
+      )}
       <AppText role="heading" variant="sheetTitle" style={styles.text}>
         {title}
       </AppText>

@@ -6,9 +6,11 @@ import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOOLBAR_CLEARANCE = 116;
+const BANNER_CLEARANCE = 80;
 const KEYBOARD_GAP = 12;
 
 // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
@@ -21,12 +23,14 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  // A phone in landscape has its toolbar at the top.
+  const clearance = useIsShortWindow() ? BANNER_CLEARANCE : TOOLBAR_CLEARANCE;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + Math.max(TOOLBAR_CLEARANCE, keyboardHeight + KEYBOARD_GAP)}
+      bottomOffset={insets.bottom + Math.max(clearance, keyboardHeight + KEYBOARD_GAP)}
       // The library avoids the keyboard on iOS only.
       avoidKeyboard={false}
     />

@@ -9,6 +9,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SiteRow } from '../../components/SiteRow';
 import { StarField } from '../../components/StarField';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useServices } from '../../services/ServicesContext';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
 import { Banner } from '../banner/Banner';
@@ -30,14 +31,17 @@ export function StartPage() {
 
 function StartHeader() {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { pageCount, skippedCount } = useSelector(selectReadingTotals);
   const totals = `${t('start.pagesRead', { count: pageCount })} · ${t('pageStats.requestsSkipped', { count: skippedCount })}`;
   return (
     <View style={styles.header}>
-      <View style={styles.mark}>
-        <StarField starCount={70} />
-        <PilcrowMark size={64} />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.mark}>
+          <StarField starCount={70} />
+          <PilcrowMark size={64} />
+        </View>
+      )}
       <AppText role="heading" variant="screenTitle" style={styles.centered}>
         Pilcrow
       </AppText>
@@ -81,8 +85,8 @@ function StartLinks() {
 const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  header: { gap: 4, paddingBottom: 8 },
-  mark: { alignItems: 'center', paddingTop: 44 },
+  header: { gap: 4, paddingVertical: 8 },
+  mark: { alignItems: 'center', paddingTop: 36 },
   centered: { textAlign: 'center' },
   sectionHeader: { flexDirection: 'row', justifyContent: 'space-between' },
   sectionLabel: { flexShrink: 1 },
