@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,12 +22,15 @@ export function Row({
   ...touchableProps
 }) {
   const styles = useStyles();
+  // Large text fits few words on a line, so a truncated title gets more lines.
+  const { fontScale } = useWindowDimensions();
+  const titleLineCount = lineCount && Math.round(lineCount * Math.max(fontScale, 1));
   const content = (
     <>
       {icon ? <Icon icon={icon} color={titleColor ?? 'textSecondary'} /> : leading}
       <View style={styles.texts}>
         <View style={[styles.labels, lineCount && styles.truncatedLabels]}>
-          <AppText color={titleColor} numberOfLines={lineCount}>
+          <AppText color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </AppText>
           {subtitle ? (

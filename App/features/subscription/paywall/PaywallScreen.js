@@ -11,17 +11,18 @@ import { ActivePlan } from './ActivePlan';
 import { BenefitList } from './BenefitList';
 import { PlanCheckout } from './PlanCheckout';
 
-// A shorter window gets a compact layout, which keeps the plans and Subscribe in view without scrolling.
+// Window sizes at a text scale of 1. The compact layout keeps the plans and Subscribe in view in a shorter window.
 const MIN_FULL_LAYOUT_HEIGHT = 700;
+const MIN_TWO_COLUMN_WIDTH = 560;
 
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const entitlement = useSelector(selectEntitlement);
   const quota = useSelector(selectQuota);
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT;
-  const hasTwoColumns = isCompact && width > height;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const hasTwoColumns = isCompact && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
 
   function getTagline() {
     if (entitlement?.plusActive) return t('subscription.activeTagline');
