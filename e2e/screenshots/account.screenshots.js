@@ -148,6 +148,7 @@ test('plus', async ({ device, page, t, api, capture }) => {
   await capture('plus-pages');
   await page.getByRole('textbox', { name: t('premium.pages.newTabUrl') }).fill('');
   await pressButton(device, 'common.save');
+  await getMessage(device, 'premium.pages.saved').waitFor({ state: 'hidden' });
 
   await pressButton(device, 'premium.extraFonts');
   await capture('plus-fonts');

@@ -1,5 +1,5 @@
 import { IDLE_TIMEOUT_MS } from '../../App/network/sendRequest';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 const ERROR_TITLE_KEYS = {
   '/errors/dns': 'loadError.siteNotFound.title',
@@ -22,6 +22,11 @@ function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
+// The name must be exact, because a page's collapsed "Site menu" contains it.
+function openMenu(page, t) {
+  return page.getByRole('button', { name: t('menu.title'), exact: true }).click();
+}
+
 async function openPage(device, page, t, address) {
   await device.openAddress(address);
   await page.getByRole('button', { name: t('browser.address', { address }) }).waitFor();
@@ -34,7 +39,7 @@ test('start and address', async ({ device, network, page, t, capture }) => {
   });
   await capture('start-first-launch');
   await openPage(device, page, t, 'almanac.example/article');
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await pressButton(page, t('menu.home'));
   await capture('start-after-reading');
   await pressButton(page, t('address.placeholder'));
@@ -56,18 +61,18 @@ test('start and address', async ({ device, network, page, t, capture }) => {
 
 test('sheets and saved pages', async ({ device, page, t, capture }) => {
   await openPage(device, page, t, 'almanac.example/article');
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await capture('menu');
   await pressButton(page, t('settings.textSettings'));
   await capture('menu-text-settings');
   await device.pressBackButton();
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await pressButton(page, t('pageStats.title'));
   await capture('menu-page-stats');
   await device.pressBackButton();
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await pressButton(page, t('menu.saveForOffline'));
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await pressButton(page, t('menu.bookmarks'));
   await pressButton(page, t('savedPages.title'));
   await capture('saved-pages');
@@ -96,9 +101,11 @@ test('loading and errors', async ({ device, page, t, capture }) => {
 test('timeout', async ({ device, page, t, capture }) => {
   await page.clock.install();
   await device.openAddress('harbour.example/errors/timeout');
-  await page.getByRole('button', { name: t('browser.stop'), exact: true }).waitFor();
-  await page.clock.fastForward(IDLE_TIMEOUT_MS);
-  await page.getByText(t('loadError.timeout.title')).waitFor();
+  // The request starts its timer asynchronously, so a single jump can come too early.
+  await expect(async () => {
+    await page.clock.fastForward(IDLE_TIMEOUT_MS);
+    await page.getByText(t('loadError.timeout.title')).waitFor({ timeout: 1000 });
+  }).toPass();
   await capture('load-timeout');
 });
 
@@ -114,7 +121,7 @@ test('a long title on a long, insecure host', async ({ device, network, page, t,
   await page.mouse.wheel(0, 600);
   await capture('long-title-scrolled');
   await page.mouse.wheel(0, -600);
-  await pressButton(page, t('menu.title'));
+  await openMenu(page, t);
   await capture('long-title-menu');
   await device.pressBackButton();
   await pressButton(page, t('browser.tabsButton', { count: 1 }));
