@@ -10,6 +10,7 @@ import { createStylesHook } from '../theme/ThemeContext';
 import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { AppText } from './AppText';
 import { useSheetHost } from './SheetContext';
+import { hideToast } from './showToast';
 import { useBackButton } from './useBackButton';
 
 const MAX_SHEET_WIDTH = 520;
@@ -23,7 +24,9 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 export function Sheet(sheetProps) {
   const { registerSheet } = useSheetHost();
   useEffect(() => {
+    // The keyboard and a toast would both cover the sheet.
     Keyboard.dismiss();
+    hideToast();
     return registerSheet();
   }, [registerSheet]);
   useBackButton(sheetProps.onClose);

@@ -12,3 +12,7 @@ export function showToast(message, action) {
     props: { action },
   });
 }
+
+export function hideToast() {
+  Toast.hide();
+}

@@ -248,6 +248,16 @@ describe('the toolbar button', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('A loaf');
   });
 
+  test('hides the toast when the sheet opens', async () => {
+    await renderWithBookmarks([]);
+    await openAddress('bread.example');
+    await pressButton('Bookmark this page');
+
+    await pressButton('Edit or remove bookmark');
+
+    expect(screen.queryByText('Added to Bookmarks')).toBeNull();
+  });
+
   test('removes the bookmark of a bookmarked page', async () => {
     await renderWithBookmarks(TREE);
     await openAddress('bread.example');
