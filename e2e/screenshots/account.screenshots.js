@@ -122,7 +122,6 @@ test('paywall', async ({ device, api, billing, capture }) => {
   await capture('paywall-signed-out');
   await pressButton(device, 'subscription.signInToSubscribe');
   await completeSignIn(device, api, email);
-  await getMessage(device, 'account.signedIn', { email }).waitFor({ state: 'hidden' });
   await capture('paywall');
   await pressSubscribe(device);
   await showMessage(device, 'account.errors.failed');

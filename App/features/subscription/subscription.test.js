@@ -56,6 +56,17 @@ describe('paywall', () => {
     expect(screen.getByRole('button', { name: 'Subscribe for $4.99' })).toBeEnabled();
   });
 
+  test('shows no toast over Subscribe after signing in', async () => {
+    await renderAppWithApi();
+    await pressButton('Settings');
+    await openPaywall();
+
+    await pressButton('Sign in to subscribe');
+    await completeSignIn();
+
+    expect(screen.queryByText(/^Signed in as/)).toBeNull();
+  });
+
   test('buys the chosen plan for the signed-in account', async () => {
     const { billing } = await renderPaywall();
 

@@ -21,13 +21,13 @@ import { CODE_LENGTH } from './signInInput';
 
 const REJECTED_CODE_ERRORS = ['code_incorrect', 'code_expired', 'too_many_attempts'];
 
-/** The second step of signing in. The route has the `email`, and `resendAt`, the time from which a resend works. */
+/** The second step of signing in. The route has `email`, `reason`, and `resendAt`, from which time a resend works. */
 export function SignInCodeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { getTime } = useServices();
   const isSignedIn = useSelector(selectIsSignedIn);
-  const { email, resendAt } = route.params;
+  const { email, reason, resendAt } = route.params;
   const setResendAt = (time) => navigation.setParams({ resendAt: time });
 
   // Closing both steps returns to the screen that asked for sign-in.
@@ -38,7 +38,8 @@ export function SignInCodeScreen({ navigation, route }) {
   async function verifyCode({ code }, form) {
     try {
       await dispatch(signIn({ email, code }));
-      showToast(t('account.signedIn', { email }));
+      // On the paywall, the toast would cover Subscribe.
+      if (reason !== 'purchase') showToast(t('account.signedIn', { email }));
       return undefined;
     } catch (error) {
       if (error.status === 429) setResendAt(getTime() + error.retryAfterMs);
@@ -108,7 +109,7 @@ function CodeFields({ email, resendAt, onResend }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 8, paddingTop: 8 },
+  fields: { maxWidth: 420, gap: 8, paddingTop: 8 },
   submit: { marginTop: 14 },
   resendError: { textAlign: 'center' },
 });

@@ -26,7 +26,7 @@ export function SignInScreen({ navigation, route }) {
   }, [isFocused, isSignedIn, navigation]);
 
   function openCodeStep({ email, resendAt }) {
-    if (navigation.isFocused()) navigation.navigate('SignInCode', { email, resendAt });
+    if (navigation.isFocused()) navigation.navigate('SignInCode', { email, reason, resendAt });
   }
 
   if (apiBaseUrl === null) {
