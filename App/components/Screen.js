@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, SCREEN_MARGIN } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
 import { StarField } from './StarField';
+
+// In a narrower window, many German and Japanese titles would wrap at the full size.
+const MIN_FULL_TITLE_WIDTH = 360;
 
 /**
  * A screen with a navigation bar and a pinned `footer`. The bar has Back, or Close when `isModal`, and `actions`.
@@ -35,12 +38,13 @@ export function Screen({ isModal = false, actions, footer, children }) {
 }
 
 export function ScreenTitle({ style, ...textProps }) {
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   return (
     <AppText
       role="heading"
       variant="screenTitle"
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={[styles.title, style]}
+      style={[styles.title, isNarrow && styles.narrowTitle, style]}
       {...textProps}
     />
   );
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   barSpacer: { flex: 1, alignSelf: 'stretch' },
   body: { flex: 1 },
   title: { marginBottom: 12 },
+  narrowTitle: { fontSize: 27, lineHeight: 34 },
   scrollContent: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
 });

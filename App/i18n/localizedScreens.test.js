@@ -9,8 +9,8 @@ test('a German user chooses Wikipedia and searches its German edition', async ()
   await pressButton('Zurück');
   await pressButton('Zurück');
 
-  await pressButton('Suchen oder Adresse eingeben');
-  await typeText('Suchen oder Adresse eingeben', 'Gezeiten');
+  await pressButton('Suche oder Adresse');
+  await typeText('Suche oder Adresse', 'Gezeiten');
   await pressButton('Mit Wikipedia nach „Gezeiten“ suchen');
 
   expect(pageFetch.getRequestedUrls()).toEqual(['https://de.wikipedia.org/w/index.php?search=Gezeiten']);
@@ -24,8 +24,8 @@ test('a Japanese user chooses Wikipedia and searches its Japanese edition', asyn
   await pressButton('戻る');
   await pressButton('戻る');
 
-  await pressButton('検索またはアドレスを入力');
-  await typeText('検索またはアドレスを入力', '潮汐');
+  await pressButton('検索またはURL');
+  await typeText('検索またはURL', '潮汐');
   await pressButton('Wikipediaで「潮汐」を検索');
 
   expect(pageFetch.getRequestedUrls()).toEqual([

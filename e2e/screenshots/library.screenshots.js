@@ -60,8 +60,8 @@ test('bookmarks', async ({ device, page, capture, t }) => {
   await capture('bookmarks-no-match');
   await page.getByRole('searchbox').fill('');
 
-  await pressButton(page, /^Reading\W/);
-  await pressButton(page, /^Science/);
+  await pressButton(page, t('bookmarks.folderLabel', { title: 'Reading', count: 1 }));
+  await pressButton(page, t('bookmarks.folderLabel', { title: 'Science', count: 6 }));
   await capture('bookmarks-folder');
   await dragRow(page, page.getByRole('link', { name: 'Life in a tide pool' }), { y: -36, holdMs: 800 });
   await capture('bookmarks-dragging');
@@ -69,7 +69,7 @@ test('bookmarks', async ({ device, page, capture, t }) => {
   await pressButton(page, t('common.moreActions', { title: 'How moss survives a drought' }));
   await capture('bookmarks-menu');
   await pressButton(page, t('common.delete'));
-  await pressButton(page, /^Night sky/);
+  await pressButton(page, t('bookmarks.folderLabel', { title: 'Night sky', count: 0 }));
   await capture('bookmarks-empty-folder-undo');
 });
 

@@ -54,7 +54,7 @@ test('reader: sheets and regions', async ({ device, page, capture, t }) => {
 });
 
 test('reader: contents', async ({ device, page, capture, t }) => {
-  await device.openAddress('docs.example/docs');
+  await device.openAddress('almanac.example/article');
   await page.getByTestId('reader').waitFor();
   await page.getByRole('button', { name: t('menu.title'), exact: true }).click();
   await page.getByRole('button', { name: t('menu.contents'), exact: true }).click();

@@ -76,6 +76,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  footerButton: { flexGrow: 1, maxWidth: 360 },
+  footerButton: { flexGrow: 1, maxWidth: 360, paddingHorizontal: 8 },
   primaryButton: { flexGrow: 3 },
 }));
