@@ -7,13 +7,12 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { createStylesHook } from '../theme/ThemeContext';
-import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { AppText } from './AppText';
 import { useSheetHost } from './SheetContext';
 import { hideToast } from './showToast';
 import { useBackButton } from './useBackButton';
 
-const MAX_SHEET_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 /**
@@ -82,7 +81,7 @@ function SheetOverlay({ title, subtitle, header, hasScrim = true, onClose, child
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         onChange={focusHeader}
         onClose={onClose}
       >
