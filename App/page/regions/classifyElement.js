@@ -25,7 +25,7 @@ const KINDS_BY_WORD = invertTable({
   comments: 'comment comments commentlist respond',
   footer: 'footer copyright',
   other:
-    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature disclaimer drawer minicart reviews ',
+    'ad ads advert advertisement advertising sponsor sponsored promo newsletter subscribe subscription signup modal popup login bio signature disclaimer disclosure legal drawer minicart reviews',
 });
 
 /** Class names that describe a state or a topic of the content, such as `has-sidebar` and `tag-cookies`. */

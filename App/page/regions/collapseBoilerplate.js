@@ -1,18 +1,17 @@
 import { findDescendant } from '../tree/element';
-import { HEADING, MAIN, NAVIGATION } from '../tree/tags';
+import { HEADING, MAIN, NAVIGATION, PREFORMATTED } from '../tree/tags';
 import { getLandmarkKind, getNamedKind } from './classifyElement';
 import { collapseRange, containsIndex, visitSections } from './layout';
 
 /** A marked element with more than this share of the page is its content, whatever the mark says. */
 const MAX_LANDMARK_SHARE = 0.7;
 const MAX_NAMED_SHARE = 0.35;
-const MIN_WRAPPER_SHARE = 0.6;
 const MIN_CONTENT_LENGTH = 400;
 const MAX_FOOTER_LENGTH = 4000;
 /** Comments follow at least this much prose. After less, they are a discussion and so the content. */
 const MIN_ARTICLE_LENGTH = 500;
 /** These kinds are made of links and labels, so a class name alone does not collapse much prose. */
-const MAX_PROSE_LENGTHS = { menu: 600, share: 200, other: 2000 };
+const MAX_PROSE_LENGTHS = { menu: 600, sidebar: 1000, share: 200, other: 2000 };
 
 const MAX_PROSE_LINK_DENSITY = 0.25;
 
@@ -52,17 +51,6 @@ export function collapseLandmarks(layout) {
   });
 }
 
-/** A wrapper such as `content-sidebar-wrap`, which holds most of what follows the headline. */
-function wrapsContent(section, layout) {
-  const { totals, rootSection, headlineIndex } = layout;
-  const rest = { start: headlineIndex + 1, end: rootSection.end };
-  const textLength = totals.getTextLength(section);
-  return (
-    textLength > Math.max(MIN_CONTENT_LENGTH, MIN_WRAPPER_SHARE * totals.getTextLength(rest)) &&
-    totals.getProseLength(rest) - totals.getProseLength(section) < MIN_ARTICLE_LENGTH
-  );
-}
-
 /** Some forums call the line that names a post's author its signature. */
 function isPostAuthor(element) {
   const namesAuthor = ({ attributes }) =>
@@ -80,14 +68,15 @@ function isProductCard({ attributes, descendantFlags }) {
 function isMisnamed(section, kind, layout) {
   const { totals, headlineIndex, blocks } = layout;
   if (section.end <= headlineIndex) return false;
+  // Manuals name their sections and listings after the subject: `#cookies`, `.code-toolbar`.
+  if (kind !== 'hidden' && section.element.descendantFlags & PREFORMATTED) return true;
   const isProse =
     totals.getProseLength(section) > (MAX_PROSE_LENGTHS[kind] ?? Infinity) &&
     totals.getLinkDensity(section) < MAX_PROSE_LINK_DENSITY;
   // Quoted posts are embedded in wrappers named after social media.
   if (isProse || (kind === 'share' && blocks[section.start].quoteDepth > 0)) return true;
   if (kind === 'other' && (isPostAuthor(section.element) || isProductCard(section.element))) return true;
-  const isWrapper = kind !== 'cookieNotice' && kind !== 'footer' && wrapsContent(section, layout);
-  return isWrapper || holdsMostProse(section, kind, MAX_NAMED_SHARE, layout);
+  return holdsMostProse(section, kind, MAX_NAMED_SHARE, layout);
 }
 
 /** Replies under a question or a link, as opposed to comments under an article. */

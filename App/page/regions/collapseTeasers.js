@@ -86,14 +86,17 @@ function isAnnounced({ start }, { blocks }) {
   return blocks.slice(Math.max(start - 1, 0), start + 1).some((block) => getHeadingKind(block) === 'related');
 }
 
-function getClutterKind(section, layout, { section: body, isArticle }) {
+function getClutterKind(section, layout, isArticle) {
   const headingKind = getHeadingKind(layout.blocks[section.start]);
-  if (headingKind !== null || !isArticle) return headingKind;
-  if (section.end <= body.start && isTeaser(section, layout)) return 'related';
-  if (isInertForm(section, layout)) return 'other';
-  if (!isLinkList(section, layout)) return isTeaserGroup(section, layout) ? 'related' : null;
-  const isTableOfContents = layout.blocks[section.end - 1].runs[0]?.href?.startsWith('#');
-  return isTableOfContents ? 'other' : 'related';
+  if (headingKind !== null) return headingKind;
+  if (isArticle && isInertForm(section, layout)) return 'other';
+  if (isArticle && isLinkList(section, layout)) {
+    const isTableOfContents = layout.blocks[section.end - 1].runs[0]?.href?.startsWith('#');
+    return isTableOfContents ? 'other' : 'related';
+  }
+  // Many teasers can be the very reason that no body was found in a declared article.
+  const mayBeArticle = isArticle || (layout.isDeclaredArticle && !layout.isDiscussion);
+  return mayBeArticle && isTeaserGroup(section, layout) ? 'related' : null;
 }
 
 /** Links to other stories that stand between an article's paragraphs with no wrapper of their own. */
@@ -122,7 +125,7 @@ export function collapseTeasers(layout, content) {
     const isMinor = textLength <= maxLength || (textLength <= maxLength * 2 && isAnnounced(section, layout));
     if (section.start <= headlineIndex || (!isMinor && section.end > content.section.start)) return false;
     const galleryRest = isArticle ? getGalleryRest(section, layout) : null;
-    const kind = galleryRest === null ? getClutterKind(section, layout, content) : 'media';
+    const kind = galleryRest === null ? getClutterKind(section, layout, isArticle) : 'media';
     if (kind !== null) collapseRange(layout, kind, galleryRest ?? section);
     return kind !== null;
   });

@@ -1,6 +1,7 @@
 import { collapseRange, getEnclosingSections, visitSections } from './layout';
 
 const BYLINE_CLASS = /byline|dateline|author(?![-_]*(?:bio|desc))|publish/i;
+const BYLINE_LABEL = /^by:?$/i;
 const MAX_BYLINE_LENGTH = 120;
 /** How many blocks after the headline a byline can be. */
 const MAX_BYLINE_DISTANCE = 15;
@@ -46,8 +47,15 @@ export function collapseBeforeContent(layout, content) {
   collapseRange(layout, 'other', { start: 0, end });
 }
 
-/** Keeps the byline visible when it shares a wrapper with a share bar, or sits in an aside. */
-export function expandByline({ blocks, kinds, headlineIndex, rootSection }) {
+/** The name after a lone "By" often opens a menu of the author's links, and is marked up as that menu. */
+function expandAuthorName({ blocks, kinds, headlineIndex }) {
+  const end = Math.min(headlineIndex + MAX_BYLINE_DISTANCE, blocks.length - 1);
+  for (let index = headlineIndex + 1; index < end; index += 1) {
+    if (kinds[index] === null && BYLINE_LABEL.test(blocks[index].text)) kinds[index + 1] = null;
+  }
+}
+
+function expandNamedByline({ blocks, kinds, headlineIndex, rootSection }) {
   let isFound = headlineIndex === -1;
   visitSections(rootSection, ({ element, start, end }) => {
     if (isFound || end <= headlineIndex + 1 || start > headlineIndex + MAX_BYLINE_DISTANCE) return true;
@@ -60,4 +68,10 @@ export function expandByline({ blocks, kinds, headlineIndex, rootSection }) {
     if (isFound) kinds.fill(null, start, end);
     return isFound;
   });
+}
+
+/** Keeps the byline visible when it shares a wrapper with a share bar or a menu, or sits in an aside. */
+export function expandByline(layout) {
+  expandNamedByline(layout);
+  expandAuthorName(layout);
 }

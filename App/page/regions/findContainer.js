@@ -3,19 +3,21 @@ import { containsIndex } from './layout';
 
 const BODY_CLASS = /(?:article|entry|post|story|blog)[-_]*(?:body|content|text)/i;
 
-/** A sibling of the same shape with this much weight is the next part of the same text. */
+/** A sibling of the same shape with this weight, and this share of a section's, continues its text. */
 const MIN_TWIN_WEIGHT = 400;
+const MIN_TWIN_SHARE = 0.15;
 
 function getFirstClass({ attributes }) {
   return attributes.class?.split(' ', 1)[0];
 }
 
 function hasTwin(section, siblings, getWeight) {
+  const minWeight = Math.max(MIN_TWIN_WEIGHT, MIN_TWIN_SHARE * getWeight(section));
   return siblings.some(
     (sibling) =>
       sibling !== section &&
       sibling.element.name === section.element.name &&
-      getWeight(sibling) > MIN_TWIN_WEIGHT &&
+      getWeight(sibling) > minWeight &&
       getFirstClass(sibling.element) === getFirstClass(section.element),
   );
 }

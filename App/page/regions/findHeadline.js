@@ -18,6 +18,7 @@ const SCORES = {
   wholeTitle: 3,
   exactTitle: 1,
   shortParagraph: 2,
+  longParagraph: 4,
   fullLead: 0.5,
   allProseBefore: -4,
   link: -0.3,
@@ -71,7 +72,7 @@ function scoreText({ type, level, text }, titles) {
     );
   }
   if (!titles.some((title) => repeatsTitle(text, title))) return 0;
-  return text.length >= MIN_DISTINCT_TITLE_LENGTH ? SCORES.wholeTitle : SCORES.shortParagraph;
+  return text.length >= MIN_DISTINCT_TITLE_LENGTH ? SCORES.longParagraph : SCORES.shortParagraph;
 }
 
 function scoreContext(blocks, index, totals) {

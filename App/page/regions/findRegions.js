@@ -1,4 +1,5 @@
 import { BlockTotals } from './BlockTotals';
+import { collapseArticleEdges } from './collapseArticleEdges';
 import { collapseBeforeContent, expandByline } from './contentStart';
 import { collapseLandmarks, collapseNamedSections } from './collapseBoilerplate';
 import { collapseRepeats } from './collapseRepeats';
@@ -53,7 +54,8 @@ function collapseAroundContent(layout, isShortPage) {
   totals.excludeCollapsed(kinds);
 
   collapseTeasers(layout, content);
-  if (!content.isArticle && !layout.isDeclaredArticle) collapseRepeats(layout);
+  if (content.isArticle) collapseArticleEdges(layout, section);
+  else if (!layout.isDeclaredArticle) collapseRepeats(layout);
   totals.excludeCollapsed(kinds);
 }
 

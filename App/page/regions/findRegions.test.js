@@ -31,6 +31,7 @@ describe('around an article', () => {
     ['share', `<div class="shareBar">${LINKS}</div>`],
     ['related', `<div><h2>You may also like</h2>${LINKS}</div>`],
     ['cookieNotice', `<div class="consent-banner"><p>${SENTENCE}</div>`],
+    ['other', `<div class="legal-text"><p>${SENTENCE}<p>${SENTENCE}</div>${BODY}`],
     ['comments', `<section id="comments"><b>user1</b><p>${SENTENCE}</section>`],
   ])('collapses a %s region', (kind, markup) => {
     expect(getKinds(`<h1>Tides</h1>${BODY}${markup}`)).toEqual([kind]);
@@ -80,11 +81,75 @@ describe('around an article', () => {
     ]);
   });
 
+  test('collapses teasers in a declared article that has little prose', () => {
+    const teasers = repeatMarkup(
+      3,
+      (number) => `<div><h3><a href="/${number}">Storm ${number}</a></h3><p>Ports close.</div>`,
+    );
+    const shortLines = repeatMarkup(80, (number) => `<p>High water on day ${number}</p>`);
+
+    expect(
+      getKinds(`<meta property="og:type" content="article"><h1>Tides</h1><div>${teasers}</div>${shortLines}`),
+    ).toEqual(['related']);
+  });
+
+  test('collapses a small box that has the same markup as a long body', () => {
+    const createBox = (count) => `<div class="box">${repeatMarkup(count, () => `<p>${SENTENCE}</p>`)}</div>`;
+
+    expect(parse(`<h1>Tides</h1>${createBox(60)}${createBox(5)}`).regions).toMatchObject([
+      { start: 61, end: 66 },
+    ]);
+  });
+
+  test('keeps the name of an author that opens a menu visible', () => {
+    const html = `<h1>Tides</h1><div>By<div class="author-menu">The editor${LINKS}</div></div>${BODY}`;
+
+    expect(getDistinctLines(html)).toEqual(['Tides', 'By', 'The editor', SENTENCE]);
+  });
+
+  test('starts at a paragraph that repeats a long title, after a sidebar with much prose', () => {
+    const title = 'Why the tide turns twice a day on most of the coasts';
+    const html = `<title>${title}</title><div class="side">${BODY}</div><div><p><a href="/t">${title}</a></p>${BODY}</div>`;
+
+    expect(parse(html).blocks[20]).toMatchObject({ type: 'heading', text: title });
+    expect(getLines(html)[0]).toBe(title);
+  });
+
   test('keeps all collapsed text for "Show whole page"', () => {
     const page = parse('<nav><a href="/">Home</a></nav><h1>Tides</h1><footer>Contact</footer>');
 
     expect(getPageText(page, { includeCollapsed: false })).toBe('Tides');
     expect(getPageText(page, { includeCollapsed: true })).toBe('Home\nTides\nContact');
+  });
+});
+
+describe('at the edges of an article', () => {
+  const STANDFIRST = 'The Moon moves the sea, and the shape of the coast does the rest.';
+  const PROMPT = '<p>Get the tide tables every morning. <a href="/n">Sign up for our newsletter</a>.</p>';
+
+  test('shows a repeated standfirst once', () => {
+    const lines = getLines(`<h1>Tides</h1><p>${STANDFIRST}</p><p>May 4</p><p>${STANDFIRST}</p>${BODY}`);
+
+    expect(lines.slice(0, 4)).toEqual(['Tides', STANDFIRST, 'May 4', SENTENCE]);
+  });
+
+  test('collapses a request to subscribe before the first paragraph', () => {
+    expect(getDistinctLines(`<h1>Tides</h1>${PROMPT}${BODY}`)).toEqual(['Tides', SENTENCE]);
+  });
+
+  test('collapses a request to follow after the last paragraph', () => {
+    const prompt = '<p>For more news from the coast, follow the Almanac on <a href="/f">Facebook</a>.</p>';
+
+    expect(getDistinctLines(`<h1>Tides</h1>${BODY}${BODY}${prompt}<footer>${LINKS}</footer>`)).toEqual([
+      'Tides',
+      SENTENCE,
+    ]);
+  });
+
+  test('leaves a sentence about newsletters without a link expanded', () => {
+    const paragraph = '<p>More sailors now subscribe to a newsletter than buy the printed tables.</p>';
+
+    expect(getKinds(`<h1>Tides</h1>${paragraph}${BODY}`)).toEqual([]);
   });
 });
 
@@ -117,6 +182,18 @@ describe('content that stays expanded', () => {
     [
       "a post's author",
       `<h1>Tides</h1>${BODY}<div class="post-signature"><p>May 4<p class="author">user1</div>${BODY}`,
+    ],
+    [
+      'long prose in a wrapper that is named after the sidebar beside it',
+      `<h1>Tides</h1>${BODY}<div class="sidebar-enabled">${BODY}</div>${BODY}${BODY}`,
+    ],
+    [
+      "a manual's section about cookies",
+      `<h1>Guide</h1>${BODY}<section id="cookies"><h2>Cookies</h2><pre>read_cookie()</pre></section>${BODY}`,
+    ],
+    [
+      'a product on promotion',
+      '<h1>Shop</h1><div class="product-card promo"><h2>Tide clock</h2><p>£20</p></div><p>Free delivery</p>',
     ],
     ['open details', '<details open><summary>Hours</summary>9 to 5</details>'],
   ])('%s', (_, html) => {
