@@ -56,6 +56,10 @@ test('returns to the tapped placeholder after creating an account', async ({
     body: `${paragraphs}<img src="/far.png" alt="A distant shore">${paragraphs}`,
   });
   await device.openAddress('long.example');
+  await page.getByText('The tide came in').first().hover();
+  await page.mouse.wheel(0, 600);
+  // The shrunken toolbar shows that the app has received the scroll.
+  await expect(page.getByRole('button', { name: 'Show toolbar' })).toBeVisible();
   await getPlaceholder(page, 'A distant shore').click();
 
   await completeSignIn(device, api, email);
