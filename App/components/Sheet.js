@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -22,6 +22,8 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
  */
 export function Sheet(sheetProps) {
   const { registerSheet } = useSheetHost();
+  // The portal host gives its nodes no keys. A sheet that replaces another needs its own to take focus.
+  const overlayKey = useId();
   useEffect(() => {
     // The keyboard and a toast would both cover the sheet.
     Keyboard.dismiss();
@@ -32,7 +34,7 @@ export function Sheet(sheetProps) {
 
   return (
     <Portal>
-      <SheetOverlay {...sheetProps} />
+      <SheetOverlay key={overlayKey} {...sheetProps} />
     </Portal>
   );
 }
