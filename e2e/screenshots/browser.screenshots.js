@@ -1,4 +1,3 @@
-import { IDLE_TIMEOUT_MS } from '../../App/network/sendRequest';
 import { expect, test } from '../support/fixtures';
 
 const ERROR_TITLE_KEYS = {
@@ -14,6 +13,7 @@ const ERROR_TITLE_KEYS = {
   '/files/chart.pdf': 'loadError.unsupportedType.title',
 };
 
+const IDLE_TIMEOUT_MS = 30_000;
 const LONG_HOST = 'proceedings.royal-society-of-coastal-and-estuarine-studies.example';
 const LONG_TITLE =
   'On the semidiurnal inequality of tides in shallow estuaries, with observations from forty harbours over nineteen years';
@@ -98,14 +98,12 @@ test('loading and errors', async ({ device, page, t, capture }) => {
   await capture('load-offline');
 });
 
-test('timeout', async ({ device, page, t, capture }) => {
+test('timeout', async ({ device, page, site, t, capture }) => {
   await page.clock.install();
   await device.openAddress('harbour.example/errors/timeout');
-  // The request starts its timer asynchronously, so a single jump can come too early.
-  await expect(async () => {
-    await page.clock.fastForward(IDLE_TIMEOUT_MS);
-    await page.getByText(t('loadError.timeout.title')).waitFor({ timeout: 1000 });
-  }).toPass();
+  await expect.poll(() => site.getRequestedPaths()).toContain('/errors/timeout');
+  await page.clock.fastForward(IDLE_TIMEOUT_MS);
+  await page.getByText(t('loadError.timeout.title')).waitFor();
   await capture('load-timeout');
 });
 
