@@ -12,7 +12,9 @@ import { AppText } from './AppText';
 import { useSheetHost } from './SheetContext';
 import { hideToast } from './showToast';
 import { useBackButton } from './useBackButton';
+import { useIsShortWindow } from './useIsShortWindow';
 
+const DOCKED_WIDTH = 340;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 /**
@@ -39,12 +41,21 @@ export function Sheet(sheetProps) {
   );
 }
 
+/** Centers the sheet. In a short window, one without a scrim docks at the side, so that the page stays visible. */
+function useSheetMargins(hasScrim) {
+  const { width } = useWindowDimensions();
+  const { right } = useSafeAreaInsets();
+  const isDocked = useIsShortWindow() && !hasScrim;
+  if (isDocked) return { marginLeft: Math.max(0, width - DOCKED_WIDTH - right), marginRight: right };
+  return { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) };
+}
+
 function SheetOverlay({ title, subtitle, header, hasScrim = true, onClose, children }) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const margins = useSheetMargins(hasScrim);
   const headerRef = useRef(null);
 
   function focusHeader(snapIndex) {
@@ -83,7 +94,7 @@ function SheetOverlay({ title, subtitle, header, hasScrim = true, onClose, child
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+        style={margins}
         onChange={focusHeader}
         onClose={onClose}
       >

@@ -97,7 +97,7 @@ test('history and completions', async ({ device, page, capture, t }) => {
 
 test('start with recent bookmarks and the promotion', async ({ device, page, ads, capture, t }) => {
   ads.setHasFill(false);
-  await seedLibrary(device, { outline: SAMPLE_OUTLINE });
+  await seedLibrary(device, { outline: SAMPLE_OUTLINE.slice(0, 1) });
   await device.openAddress('almanac.example/article');
   await pressButton(page, t('bookmarks.pageIsBookmarked'));
   await capture('bookmarks-toolbar-sheet');
