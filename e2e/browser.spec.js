@@ -104,3 +104,11 @@ test('the toolbar shrinks while scrolling down and returns on scrolling up', asy
 
   await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
 });
+
+test('a sheet that the menu opens takes screen-reader focus', async ({ device, page, site }) => {
+  await device.openAddress(`${site.url}/article`);
+
+  await openPageStats(page);
+
+  await expect(page.getByRole('heading', { name: 'Page Stats' })).toBeFocused();
+});

@@ -123,6 +123,17 @@ export function renderIndented(element, writer, renderChildren) {
   writer.indentDepth -= 1;
 }
 
+/** An article directly inside another of the same class is a reply to it. */
+export function renderArticle(element, writer, renderChildren) {
+  const { parent, attributes } = element;
+  const isReply =
+    parent.name === 'article' &&
+    attributes.class !== undefined &&
+    attributes.class === parent.attributes.class;
+  if (isReply) renderIndented(element, writer, renderChildren);
+  else renderChildren(element, writer);
+}
+
 export function renderListItem(element, writer, renderChildren) {
   const { list, inline } = writer;
   const marker = takeMarker(element, list);

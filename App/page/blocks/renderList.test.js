@@ -50,3 +50,10 @@ test('sets a short inline list in one line', () => {
 test('shows the state of a task list item', () => {
   expect(getItems('<ul><li><input type="checkbox" disabled checked> Moor')).toEqual([[1, '•', '☑ Moor']]);
 });
+
+test('indents an article that replies to the article around it', () => {
+  expect(getItems('<article class="post">Why?<article class="post">The seal.</article></article>')).toEqual([
+    [0, null, 'Why?'],
+    [1, null, 'The seal.'],
+  ]);
+});

@@ -2,7 +2,13 @@ import { RunStyle } from '../pageModel';
 import { renderListing, renderContainer } from './renderCode';
 import { renderButton, renderControl, renderForm, renderLabel } from './renderForm';
 import { renderFrame, renderLink } from './renderLink';
-import { renderDefinitionList, renderIndented, renderList, renderListItem } from './renderList';
+import {
+  renderArticle,
+  renderDefinitionList,
+  renderIndented,
+  renderList,
+  renderListItem,
+} from './renderList';
 import { renderMath } from './renderMath';
 import { renderImage, renderPicture, renderPlayer } from './renderMedia';
 import { renderLayoutCell, renderLayoutRow, renderTable } from './renderTable';
@@ -52,6 +58,7 @@ const RENDERERS_BY_NAMES = {
   dl: renderDefinitionList,
   li: renderListItem,
   dd: renderIndented,
+  article: renderArticle,
   'pre listing plaintext xmp': renderListing,
   'span div': renderContainer,
   math: renderMath,
