@@ -39,7 +39,7 @@ func Open(ctx context.Context, config *pgxpool.Config) (*pgxpool.Pool, error) {
 }
 
 func configureConnection(ctx context.Context, conn *pgx.Conn) error {
-	// Without the codec, every uuid.UUID is converted through its text form.
+	// Without the codec, every uuid.UUID parameter is converted through its text form.
 	pgxuuid.Register(conn.TypeMap())
 	// Every statement of a request is written for a plain index scan. Otherwise a plan that was cached while a table
 	// was small reads all of it, and a first sync, which is over before the next ANALYZE, takes quadratic time. The

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"pilcrow/api/internal/apperror"
 	"pilcrow/api/internal/auth"
@@ -45,16 +46,16 @@ type PullResponse struct {
 	ServerTime     int64          `json:"serverTime"`
 }
 
-// pulledRow has the columns of SelectChangesSQL.
+// pulledRow has the columns of SelectChangesSQL. pgx would scan a uuid.UUID through its text form.
 type pulledRow struct {
 	kind      string
 	version   int64
-	id        uuid.UUID
+	id        pgtype.UUID
 	title     string
 	url       string
 	timestamp int64
 	deleted   bool
-	parentID  *uuid.UUID
+	parentID  pgtype.UUID
 	isFolder  bool
 	position  int64
 	endAt     int64
@@ -107,8 +108,11 @@ func (page *PullResponse) appendRow(row pulledRow) {
 	switch row.kind {
 	case "bookmark":
 		bookmark := Bookmark{
-			ID: row.id, ParentID: row.parentID, IsFolder: row.isFolder, Title: row.title,
+			ID: row.id.Bytes, IsFolder: row.isFolder, Title: row.title,
 			Position: row.position, UpdatedAt: row.timestamp, Deleted: row.deleted, Version: row.version,
+		}
+		if row.parentID.Valid {
+			bookmark.ParentID = new(uuid.UUID(row.parentID.Bytes))
 		}
 		if row.url != "" {
 			bookmark.URL = new(row.url)
@@ -116,11 +120,11 @@ func (page *PullResponse) appendRow(row pulledRow) {
 		page.Bookmarks = append(page.Bookmarks, bookmark)
 	case "entry":
 		page.HistoryEntries = append(page.HistoryEntries, HistoryEntry{
-			ID: row.id, URL: row.url, Title: row.title, VisitedAt: row.timestamp, Deleted: row.deleted, Version: row.version,
+			ID: row.id.Bytes, URL: row.url, Title: row.title, VisitedAt: row.timestamp, Deleted: row.deleted, Version: row.version,
 		})
 	case "clear":
 		page.HistoryClears = append(page.HistoryClears, HistoryClear{
-			ID: row.id, StartAt: row.timestamp, EndAt: row.endAt, Version: row.version,
+			ID: row.id.Bytes, StartAt: row.timestamp, EndAt: row.endAt, Version: row.version,
 		})
 	}
 }
