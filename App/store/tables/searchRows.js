@@ -5,7 +5,7 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 
 /** Removes differences of case, accents, character width and apostrophe style. */
-function foldText(text) {
+function normalizeSearchText(text) {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text.normalize('NFKD').replace(DIACRITIC_PATTERN, '').replace(/[‘’]/g, "'").toLowerCase();
 }
@@ -13,14 +13,14 @@ function foldText(text) {
 // The scheme is left out, or "h" would match every row.
 function getSearchText({ title, url }) {
   const address = url ? url.slice(url.indexOf('//') + 2) : '';
-  return `${foldText(title)} ${address.includes('%') ? foldText(decodeUrlPart(address)) : address.toLowerCase()}`;
+  return `${normalizeSearchText(title)} ${address.includes('%') ? normalizeSearchText(decodeUrlPart(address)) : address.toLowerCase()}`;
 }
 
 export const getSearchTexts = memoizeByPartition((rows) => rows.map(getSearchText));
 
 /** Splits `query` into search terms. The longest comes first, because it rejects the most rows. */
 export function parseSearchTerms(query) {
-  return foldText(decodeUrlPart(query))
+  return normalizeSearchText(decodeUrlPart(query))
     .replace(/https?:\/\//g, '')
     .split(/\s+/)
     .filter(Boolean)
